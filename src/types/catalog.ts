@@ -49,6 +49,6 @@ export interface DownloadQuota {
 /** Every method rejects with an `AppError`. An aborted call rejects with code `canceled`. */
 export interface SubtitleCatalog {
   search(request: SearchRequest, signal?: AbortSignal): Promise<SearchPage>;
-  details(remoteId: string): Promise<SearchResult>;
+  details(remoteId: string, signal?: AbortSignal): Promise<SearchResult>;
   download(remoteId: string, options?: DownloadOptions): Promise<Uint8Array>;
 }

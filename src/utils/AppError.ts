@@ -35,3 +35,10 @@ export class AppError extends Error {
 export function getErrorCode(error: unknown): ErrorCode | null {
   return error instanceof AppError ? error.code : null;
 }
+
+/** Returns a rejection handler that wraps a library's error and passes an `AppError` through. */
+export function rethrowAs(code: ErrorCode, message: string): (cause: unknown) => never {
+  return cause => {
+    throw cause instanceof AppError ? cause : new AppError(code, message, {cause});
+  };
+}
