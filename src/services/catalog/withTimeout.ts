@@ -1,0 +1,50 @@
+import type {SubtitleCatalog} from '../../types/catalog';
+import {AppError} from '../../utils/AppError';
+
+export const CATALOG_TIMEOUT_MS = 10_000;
+
+/** Settles at the deadline or on abort even if `task` ignores its signal. */
+function runWithTimeout<Result>(
+  task: (signal: AbortSignal) => Promise<Result>,
+  timeoutMs: number,
+  callerSignal?: AbortSignal,
+): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const controller = new AbortController();
+    // React Native's abort signals carry no reason, so the rejection records the cause.
+    const abortWith = (error: AppError) => {
+      reject(error);
+      controller.abort();
+      cleanUp();
+    };
+    const cancel = () => abortWith(new AppError('canceled', 'The caller aborted the catalog call'));
+    const timer = setTimeout(
+      () => abortWith(new AppError('timeout', `The catalog call exceeded ${timeoutMs} ms`)),
+      timeoutMs,
+    );
+    const cleanUp = () => {
+      clearTimeout(timer);
+      callerSignal?.removeEventListener('abort', cancel);
+    };
+
+    callerSignal?.addEventListener('abort', cancel);
+    if (callerSignal?.aborted) cancel();
+    else void task(controller.signal).then(resolve, reject).finally(cleanUp);
+  });
+}
+
+/** Limits the total time of each call to `catalog`. */
+export function withTimeout(catalog: SubtitleCatalog, timeoutMs = CATALOG_TIMEOUT_MS) {
+  return {
+    search: (request, callerSignal) =>
+      runWithTimeout(signal => catalog.search(request, signal), timeoutMs, callerSignal),
+    details: (remoteId, callerSignal) =>
+      runWithTimeout(signal => catalog.details(remoteId, signal), timeoutMs, callerSignal),
+    download: (remoteId, options) =>
+      runWithTimeout(
+        signal => catalog.download(remoteId, {...options, signal}),
+        timeoutMs,
+        options?.signal,
+      ),
+  } satisfies SubtitleCatalog;
+}

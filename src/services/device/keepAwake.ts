@@ -1,0 +1,4 @@
+import {activateKeepAwake, deactivateKeepAwake} from '@sayem314/react-native-keep-awake';
+import type {KeepAwake} from '../../types/services';
+
+export const keepAwake: KeepAwake = {activate: activateKeepAwake, deactivate: deactivateKeepAwake};
