@@ -10,7 +10,13 @@ const TEST_FILES = ['**/*.test.{ts,tsx}', 'tests/**'];
 module.exports = defineConfig(
   {ignores: ['android', 'ios', 'build', 'coverage', 'test-results']},
   js.configs.recommended,
-  {files: ['**/*.js'], languageOptions: {globals: {...globals.node, ...globals.jest}}},
+  {
+    files: ['**/*.js'],
+    languageOptions: {
+      globals: {...globals.node, ...globals.jest},
+      parserOptions: {ecmaFeatures: {jsx: true}},
+    },
+  },
   {
     files: ['**/*.{ts,tsx}'],
     extends: [typescript.configs.strict, reactHooks.configs.flat.recommended],

@@ -1,0 +1,48 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {commonStyles} from '../styles/common';
+import {colors, radii, spacing} from '../styles/theme';
+import type {Action} from './Button';
+import {ControlText} from './Text';
+import {TextButton} from './TextButton';
+
+interface Props {
+  icon: ReactNode;
+  message: string;
+  detail?: string | null;
+  actions?: Action[];
+  /** Limits `message` and `detail` to one line each, for a slot of fixed height. */
+  isDense?: boolean;
+}
+
+/** The surface of a toast, and of an offer in the Player. */
+export function NoticeCard({icon, message, detail, actions = [], isDense}: Props) {
+  return (
+    <View style={[commonStyles.row, commonStyles.outline, styles.card]}>
+      {icon}
+      <View style={[styles.texts, isDense && styles.denseTexts]}>
+        <ControlText numberOfLines={isDense ? 1 : 3}>{message}</ControlText>
+        {Boolean(detail) && (
+          <ControlText variant="caption" color="secondary" numberOfLines={isDense ? 1 : 4}>
+            {detail}
+          </ControlText>
+        )}
+      </View>
+      {actions.map(action => (
+        <TextButton key={action.label} {...action} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    gap: spacing.xs,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.sm,
+    borderRadius: radii.card,
+    backgroundColor: colors.toast,
+  },
+  texts: {flex: 1, marginLeft: spacing.sm, paddingVertical: spacing.lg},
+  denseTexts: {paddingVertical: spacing.sm},
+});

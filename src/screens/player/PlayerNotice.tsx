@@ -1,0 +1,57 @@
+import {StyleSheet, View} from 'react-native';
+import type {Action} from '../../components/Button';
+import {Icon} from '../../components/Icon';
+import type {IconName} from '../../components/Icon';
+import {NoticeCard} from '../../components/NoticeCard';
+import {ControlText} from '../../components/Text';
+import {Touchable} from '../../components/Touchable';
+import {commonStyles} from '../../styles/common';
+import {colors, spacing} from '../../styles/theme';
+
+export interface Notice {
+  icon: IconName;
+  message: string;
+  detail?: string;
+  action: Action;
+}
+
+export function NoticeBar({notice: {icon, message, detail, action}}: {notice: Notice}) {
+  return (
+    <View role="status">
+      <NoticeCard
+        isDense
+        icon={<Icon name={icon} color="secondary" />}
+        message={message}
+        detail={detail}
+        actions={[action]}
+      />
+    </View>
+  );
+}
+
+/** For the compact layout, which has room for one button only. */
+export function NoticePill({notice: {message, action}}: {notice: Notice}) {
+  return (
+    <Touchable
+      label={action.label}
+      accessibilityHint={message}
+      onPress={action.onPress}
+      style={[commonStyles.pill, styles.pill]}>
+      <ControlText variant="label" color="link" maxFontSizeMultiplier={1} style={styles.text}>
+        {action.label}
+      </ControlText>
+      <ControlText
+        variant="caption"
+        color="secondary"
+        maxFontSizeMultiplier={1}
+        style={styles.text}>
+        {message}
+      </ControlText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {justifyContent: 'center', paddingHorizontal: spacing.md, backgroundColor: colors.toast},
+  text: {textAlign: 'center', lineHeight: 16},
+});
