@@ -3,6 +3,7 @@ const reactHooks = require('eslint-plugin-react-hooks');
 const {defineConfig} = require('eslint/config');
 const globals = require('globals');
 const typescript = require('typescript-eslint');
+const hermesConfig = require('./eslint/hermes');
 const importDirectionConfigs = require('./eslint/importDirection');
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'tests/**'];
@@ -32,5 +33,6 @@ module.exports = defineConfig(
       'no-console': 'error',
     },
   },
+  hermesConfig,
   importDirectionConfigs,
 );
