@@ -29,7 +29,7 @@ export function LanguageSheet({
   const sheetRef = useRef<SheetHandle>(null);
   const [query, setQuery] = useState('');
   // Fixed when the sheet opens, so that tiles do not move as it closes on a selection.
-  const [preferredCodes] = useState([selectedCode, ...suggestedCodes, 'en']);
+  const [preferredCodes] = useState([selectedCode, ...suggestedCodes]);
   const sheetWidth = Math.min(useWindowDimensions().width, sizes.maxContentWidth);
   const columnCount = Math.max(2, Math.floor(sheetWidth / MIN_TILE_WIDTH));
 

@@ -1,4 +1,6 @@
 import {useRef} from 'react';
+import {StyleSheet} from 'react-native';
+import {spacing} from '../styles/theme';
 import {Button} from './Button';
 import type {ButtonProps} from './Button';
 import {Sheet} from './Sheet';
@@ -19,7 +21,9 @@ export function MessageSheet({title, message, actions = [], dismissLabel, onClos
   const sheetRef = useRef<SheetHandle>(null);
   return (
     <Sheet ref={sheetRef} title={title} onClose={onClose}>
-      <Text color="secondary">{message}</Text>
+      <Text color="secondary" style={styles.message}>
+        {message}
+      </Text>
       {actions.map(action => (
         <Button
           key={action.label}
@@ -31,3 +35,5 @@ export function MessageSheet({title, message, actions = [], dismissLabel, onClos
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({message: {marginBottom: spacing.sm}});

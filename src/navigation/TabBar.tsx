@@ -21,8 +21,8 @@ export function TabBar({state, navigation}: BottomTabBarProps) {
   return (
     <View style={[styles.dock, {paddingBottom: bottom}]}>
       <Gradient
-        colors={[colors.background, colors.background]}
-        opacities={[0, 0.96]}
+        colors={[colors.background, colors.background, colors.background]}
+        opacities={[0, 0.8, 1]}
         direction="vertical"
       />
       <View

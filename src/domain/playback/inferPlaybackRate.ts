@@ -1,9 +1,10 @@
-import {findNearestPreset} from './playbackRates';
+import {findNearestPreset, RATE_PRESETS} from './playbackRates';
 import type {RatePreset} from './playbackRates';
 
 const MIN_SYNC_INTERVAL_MS = 120_000;
-/** How much the viewer's reaction time can differ between two taps. */
-const TAP_TOLERANCE_MS = 1000;
+/** How much the viewer's reaction time differs between two taps: typically, and at most. */
+const TYPICAL_TAP_ERROR_MS = 300;
+const MAX_TAP_ERROR_MS = 1000;
 
 /** The viewer reported that the line at `cueStartMs` was spoken at the monotonic `timeMs`. */
 export interface LineSync {
@@ -26,7 +27,11 @@ export function inferPlaybackRate(syncs: LineSync[], currentRate: number): RateP
 
   const realMs = lastSync.timeMs - baseSync.timeMs;
   const subtitleMs = lastSync.cueStartMs - baseSync.cueStartMs;
-  const explainsDrift = (rate: number) => Math.abs(realMs * rate - subtitleMs) <= TAP_TOLERANCE_MS;
-  const preset = findNearestPreset(subtitleMs / realMs);
-  return !explainsDrift(currentRate) && explainsDrift(preset.playbackRate) ? preset : null;
+  const getErrorMs = (rate: number) => Math.abs(realMs * rate - subtitleMs);
+  // Over a few minutes, taps cannot tell 23.976 from 24 fps, so the more common preset wins.
+  const preset =
+    RATE_PRESETS.find(({playbackRate}) => getErrorMs(playbackRate) <= TYPICAL_TAP_ERROR_MS) ??
+    findNearestPreset(subtitleMs / realMs);
+  const isDrifting = getErrorMs(currentRate) > MAX_TAP_ERROR_MS;
+  return isDrifting && getErrorMs(preset.playbackRate) <= MAX_TAP_ERROR_MS ? preset : null;
 }

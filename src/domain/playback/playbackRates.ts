@@ -16,12 +16,13 @@ function createPreset(name: string, symptom: string, film: FrameRate, subtitle: 
   };
 }
 
-export const NORMAL_RATE_PRESET: RatePreset = {
+const NORMAL_RATE_PRESET: RatePreset = {
   playbackRate: 1,
   name: 'Normal',
   description: 'The lines keep time with the film',
 };
 
+/** The most common first. */
 export const RATE_PRESETS: RatePreset[] = [
   NORMAL_RATE_PRESET,
   createPreset('Faster', 'Lines fall 2.6 s behind each minute', '25', '23.976'),

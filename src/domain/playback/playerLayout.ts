@@ -1,4 +1,3 @@
-import {clamp} from '../../utils/clamp';
 import type {Interval} from './overlayPosition';
 
 /**
@@ -49,8 +48,12 @@ export function getPlayerLayout({
   const variant = selectVariant(width, end - start);
   const spaceAbove = textCenter - start;
   const spaceBelow = end - textCenter;
-  const freeHeight = Math.min(Math.max(spaceAbove, spaceBelow), end - start - textHeight / 2);
-  const height = clamp(freeHeight - textHeight / 2, MIN_CONTROLS_HEIGHT[variant], end - start);
+  // Text that is centered near an edge extends inward by its full height.
+  const textExtent = Math.max(Math.min(spaceAbove, spaceBelow) + textHeight / 2, textHeight);
+  const height = Math.min(
+    Math.max(end - start - textExtent, MIN_CONTROLS_HEIGHT[variant]),
+    end - start,
+  );
 
   return spaceAbove >= spaceBelow
     ? {variant, controls: {start, end: start + height}, text: {start: start + height, end}}

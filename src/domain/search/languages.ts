@@ -4,6 +4,7 @@ import type {Language} from './languageTable';
 
 export const UNKNOWN_LANGUAGE_CODE = 'und';
 const FALLBACK_LANGUAGE_CODE = 'en';
+const COMMON_CODES = ['en', 'es', 'fr', 'de', 'pt', 'it', 'ar', 'zh', 'ru', 'ja', 'ko', 'hi'];
 
 /** Codes that devices report for a language that the catalog lists under another. */
 const LOCALE_ALIASES = new Map(
@@ -25,10 +26,12 @@ export function getDefaultLanguageCode(locale: string): string {
   return findLanguage(LOCALE_ALIASES.get(subtag) ?? subtag)?.code ?? FALLBACK_LANGUAGE_CODE;
 }
 
-/** Returns the languages whose name contains `query`, with `preferredCodes` first. */
+/** Returns the languages whose name contains `query`, preferred and common ones first. */
 export function findLanguages(query: string, preferredCodes: string[]): Language[] {
   const foldedQuery = foldText(query.trim());
-  const preferredLanguages = preferredCodes.flatMap(code => findLanguage(code) ?? []);
+  const preferredLanguages = [...preferredCodes, ...COMMON_CODES].flatMap(
+    code => findLanguage(code) ?? [],
+  );
   return [...new Set([...preferredLanguages, ...LANGUAGES])].filter(({name, nativeName}) =>
     foldText(`${name} ${nativeName}`).includes(foldedQuery),
   );

@@ -27,7 +27,7 @@ function selectSample(bytes: Uint8Array): Uint8Array {
 
 /**
  * Decodes one cue of a file in each encoding: the cue with the most non-ASCII characters in
- * `currentEncodingId`. An encoding in which that cue does not parse is left out.
+ * `currentEncodingId`, which comes first. An encoding in which that cue does not parse is left out.
  */
 export function previewEncodings(bytes: Uint8Array, currentEncodingId: string): EncodingPreview[] {
   const sample = selectSample(bytes);
@@ -35,7 +35,8 @@ export function previewEncodings(bytes: Uint8Array, currentEncodingId: string): 
   const [sampleCue] = parseSample(currentEncodingId).sort(
     (first, second) => countNonAscii(second.text) - countNonAscii(first.text),
   );
-  return ENCODINGS.flatMap(encoding => {
+  const currentEncodings = ENCODINGS.filter(({id}) => id === currentEncodingId);
+  return [...new Set([...currentEncodings, ...ENCODINGS])].flatMap(encoding => {
     const cue = parseSample(encoding.id).find(({startMs}) => startMs === sampleCue?.startMs);
     if (!cue) return [];
     const sampleLine = stripMarkup(cue.text).replaceAll('\n', ' ').slice(0, MAX_SAMPLE_LINE_LENGTH);

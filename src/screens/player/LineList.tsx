@@ -5,15 +5,16 @@ import type {Ref} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 import {Chip} from '../../components/Chip';
+import {useIsShortWindow} from '../../components/useIsShortWindow';
+import {useApp} from '../../hooks/AppContext';
 import {commonStyles} from '../../styles/common';
 import {colors, radii, spacing} from '../../styles/theme';
 import type {Cue} from '../../types/cue';
-import {useApp} from '../../hooks/AppContext';
 import {LineRow} from './LineRow';
 import {useSessionState} from './SessionContext';
 
-/** The current line sits this far down the list, which leaves more room for the coming ones. */
-const CURRENT_LINE_VIEW_POSITION = 0.3;
+/** How many earlier lines show above the current one, where there is room. */
+const CONTEXT_LINE_COUNT = 3;
 /** A scroll event this long after the list last moved itself comes from the viewer. */
 const AUTO_SCROLL_SETTLE_MS = 900;
 
@@ -47,8 +48,9 @@ export function FollowingLineList({cues, onSelect}: Pick<Props, 'cues' | 'onSele
   const listRef = useRef<FlashListRef<Cue>>(null);
   const autoScrollTimeRef = useRef(Infinity);
   const isMotionReduced = useReducedMotion();
-  const lineIndex = useSessionState(state => Math.max(state.lineIndex, 0));
-  const [initialIndex] = useState(lineIndex);
+  const contextLineCount = useIsShortWindow() ? 0 : CONTEXT_LINE_COUNT;
+  const topIndex = useSessionState(state => Math.max(state.lineIndex - contextLineCount, 0));
+  const [initialIndex] = useState(topIndex);
   const [isLoaded, setIsLoaded] = useState(false);
   const [isFollowing, setIsFollowing] = useState(true);
 
@@ -56,16 +58,15 @@ export function FollowingLineList({cues, onSelect}: Pick<Props, 'cues' | 'onSele
     if (!isLoaded || !isFollowing) return;
     autoScrollTimeRef.current = clock.getMonotonicMs();
     void listRef.current?.scrollToIndex({
-      index: lineIndex,
-      viewPosition: CURRENT_LINE_VIEW_POSITION,
+      index: topIndex,
       animated: !isMotionReduced,
     });
-  }, [clock, lineIndex, isLoaded, isFollowing, isMotionReduced]);
+  }, [clock, topIndex, isLoaded, isFollowing, isMotionReduced]);
 
   // A screen reader or a mouse wheel scrolls without a drag.
   function handleScroll(): void {
-    if (clock.getMonotonicMs() - autoScrollTimeRef.current > AUTO_SCROLL_SETTLE_MS)
-      setIsFollowing(false);
+    const timeSinceAutoScrollMs = clock.getMonotonicMs() - autoScrollTimeRef.current;
+    if (timeSinceAutoScrollMs > AUTO_SCROLL_SETTLE_MS) setIsFollowing(false);
   }
 
   return (

@@ -7,7 +7,13 @@ import {getPlayerLayout} from '../../domain/playback/playerLayout';
 import {spacing} from '../../styles/theme';
 import {useSessionState} from './SessionContext';
 
-const TYPICAL_LINE_COUNT = 3;
+/** Subtitlers keep a cue to two lines of 42 characters, which is about 20 em. */
+const FULL_CUE = {lineCount: 2, lineWidthEm: 20};
+
+function estimateCueHeight(fontSizePt: number, width: number): number {
+  const wrappedLineCount = Math.ceil((FULL_CUE.lineWidthEm * fontSizePt) / width);
+  return FULL_CUE.lineCount * wrappedLineCount * fontSizePt * SUBTITLE_LINE_HEIGHT + spacing.lg;
+}
 
 /** `isFrozen` keeps the controls still under a finger that is changing the font size. */
 export function useSurfaceLayout(isFrozen: boolean) {
@@ -27,20 +33,17 @@ export function useSurfaceLayout(isFrozen: boolean) {
     start: insets.top + spacing.xs,
     end: size.height - insets.bottom - spacing.xs,
   };
+  const width = horizontalBounds.end - horizontalBounds.start;
   const layout = getPlayerLayout({
-    width: horizontalBounds.end - horizontalBounds.start,
+    width,
     bounds: verticalBounds,
     textCenter: overlayY * size.height,
-    textHeight: layoutFontSizePt * SUBTITLE_LINE_HEIGHT * TYPICAL_LINE_COUNT,
+    textHeight: estimateCueHeight(layoutFontSizePt, width),
   });
 
-  function handleLayout({
-    nativeEvent: {
-      layout: {width, height},
-    },
-  }: LayoutChangeEvent): void {
+  function handleLayout({nativeEvent}: LayoutChangeEvent): void {
     // A screen that is hidden beneath another can report an empty layout.
-    if (width > 0 && height > 0) setSize({width, height});
+    if (nativeEvent.layout.height > 0) setSize(nativeEvent.layout);
   }
 
   return {size, horizontalBounds, verticalBounds, layout, handleLayout};
