@@ -45,6 +45,7 @@ export interface FakeCatalog extends SubtitleCatalog {
 }
 
 function wait(delayMs: number, signal?: AbortSignal): Promise<void> {
+  if (delayMs === 0) return Promise.resolve();
   return new Promise((resolve, reject) => {
     const timer = delayMs === Infinity ? undefined : setTimeout(resolve, delayMs);
     signal?.addEventListener('abort', () => {

@@ -27,7 +27,7 @@ function RowContent({title, description, value, icon, color, iconColor = color}:
     <>
       {icon && <Icon name={icon} color={iconColor ?? 'secondary'} />}
       <View style={commonStyles.fill}>
-        <Text numberOfLines={2} color={color}>
+        <Text numberOfLines={3} color={color}>
           {title}
         </Text>
         {Boolean(description) && (

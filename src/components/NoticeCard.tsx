@@ -11,17 +11,18 @@ interface Props {
   message: string;
   detail?: string | null;
   actions?: Action[];
-  /** Limits `message` and `detail` to one line each, for a slot of fixed height. */
-  isDense?: boolean;
+  /** For a slot of fixed height: limits `message` to this many lines, and `detail` to one. */
+  messageLineCount?: number;
 }
 
 /** The surface of a toast, and of an offer in the Player. */
-export function NoticeCard({icon, message, detail, actions = [], isDense}: Props) {
+export function NoticeCard({icon, message, detail, actions = [], messageLineCount}: Props) {
+  const isDense = messageLineCount !== undefined;
   return (
     <View style={[commonStyles.row, commonStyles.outline, styles.card]}>
       {icon}
       <View style={[styles.texts, isDense && styles.denseTexts]}>
-        <ControlText numberOfLines={isDense ? 1 : 3}>{message}</ControlText>
+        <ControlText numberOfLines={messageLineCount ?? 3}>{message}</ControlText>
         {Boolean(detail) && (
           <ControlText variant="caption" color="secondary" numberOfLines={isDense ? 1 : 4}>
             {detail}

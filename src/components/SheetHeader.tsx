@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {commonStyles} from '../styles/common';
 import {spacing} from '../styles/theme';
 import {IconButton} from './IconButton';
@@ -9,7 +9,7 @@ import {useIsShortWindow} from './useIsShortWindow';
 export interface SheetHeaderProps {
   title: string;
   subtitle?: string;
-  /** Shown under the title, or beside it in a short window. */
+  /** Shown under the title, or beside it in a window that is short and wide. */
   searchField?: ReactNode;
   onBack?: () => void;
   onClose: () => void;
@@ -17,7 +17,8 @@ export interface SheetHeaderProps {
 
 export function SheetHeader({title, subtitle, searchField, onBack, onClose}: SheetHeaderProps) {
   const isShortWindow = useIsShortWindow();
-  const hasInlineField = isShortWindow && searchField !== undefined;
+  const {width, height} = useWindowDimensions();
+  const hasInlineField = isShortWindow && width > height && searchField !== undefined;
   return (
     <View style={[styles.header, isShortWindow && styles.shortHeader]}>
       <View style={[commonStyles.row, styles.titleRow]}>
@@ -35,7 +36,7 @@ export function SheetHeader({title, subtitle, searchField, onBack, onClose}: She
         {hasInlineField && <View style={commonStyles.fill}>{searchField}</View>}
         <IconButton label="Close" icon="close" onPress={onClose} />
       </View>
-      {!isShortWindow && searchField}
+      {!hasInlineField && searchField}
     </View>
   );
 }
@@ -48,6 +49,6 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.md,
   },
   shortHeader: {paddingTop: spacing.sm, paddingBottom: spacing.sm},
-  titleRow: {gap: spacing.md},
+  titleRow: {gap: spacing.sm + 2},
   inlineTitle: {maxWidth: '30%'},
 });

@@ -8,8 +8,8 @@ export type ControlsVariant = 'stacked' | 'wide' | 'compact';
 
 const MIN_CONTROLS_HEIGHT: Record<ControlsVariant, number> = {
   stacked: 344,
-  wide: 172,
-  compact: 136,
+  wide: 180,
+  compact: 142,
 };
 const MIN_TEXT_HEIGHT: Record<ControlsVariant, number> = {stacked: 150, wide: 110, compact: 0};
 const MIN_WIDE_WIDTH = 660;

@@ -45,7 +45,7 @@ export function LibraryFilters({query, onChange}: Props) {
         value={query.text}
         onChangeText={text => onChange({...query, text})}
       />
-      <View style={commonStyles.row}>
+      <View style={[commonStyles.row, styles.chips]}>
         <Chip
           icon="sort"
           settingName="Sort by"
@@ -84,4 +84,4 @@ export function LibraryFilters({query, onChange}: Props) {
   );
 }
 
-const styles = StyleSheet.create({filters: {gap: spacing.sm}});
+const styles = StyleSheet.create({filters: {gap: spacing.sm}, chips: {flexWrap: 'wrap'}});

@@ -6,6 +6,7 @@ import {ContinueWatchingCard} from '../../components/ContinueWatchingCard';
 import {Screen, ScrollScreen, useScrollProps} from '../../components/Screen';
 import {StatusView} from '../../components/StatusView';
 import {TabHeader} from '../../components/TabHeader';
+import {useIsShortWindow} from '../../components/useIsShortWindow';
 import {filterFiles, sortFiles} from '../../domain/library/queryLibrary';
 import type {LibraryQuery} from '../../domain/library/queryLibrary';
 import {useImportFromPicker} from '../../hooks/import/ImportContext';
@@ -45,6 +46,7 @@ function FileList() {
   const sortOrder = useStoreData(data => data.settings.librarySortOrder);
   const importFromPicker = useImportFromPicker();
   const continueWatching = useContinueWatching();
+  const isShortWindow = useIsShortWindow();
   const scrollProps = useScrollProps(true);
   const {openSheet, runAction, closeSheet} = useFileActions();
   const [query, setQuery] = useState(EMPTY_QUERY);
@@ -68,7 +70,9 @@ function FileList() {
               <Chip label="Import" icon="import" onPress={importFromPicker} />
             </TabHeader>
             <LibraryFilters query={query} onChange={setQuery} />
-            {continueWatching && !isFiltered && <ContinueWatchingCard {...continueWatching} />}
+            {continueWatching && !isFiltered && !isShortWindow && (
+              <ContinueWatchingCard {...continueWatching} />
+            )}
           </View>
         }
         ListEmptyComponent={

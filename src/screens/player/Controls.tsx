@@ -49,7 +49,8 @@ export function Controls({file, variant, isVisible, notice, onGestureChange, onO
   const InlineNotice = variant === 'wide' ? NoticeBar : NoticePill;
   const inlineNotice = notice && variant !== 'stacked' && <InlineNotice notice={notice} />;
   return (
-    <View style={[styles.passThrough, commonStyles.fill, variant === 'stacked' && styles.stacked]}>
+    <View
+      style={[styles.passThrough, commonStyles.fill, variant !== 'compact' && styles.topMargin]}>
       <PlayerHeader
         file={file}
         isVisible={isVisible}
@@ -58,7 +59,7 @@ export function Controls({file, variant, isVisible, notice, onGestureChange, onO
       />
       {variant === 'stacked' && (
         <View style={[styles.passThrough, commonStyles.column, styles.noticeSlot]}>
-          {notice && <NoticeBar notice={notice} />}
+          {notice && <NoticeBar notice={notice} isTall />}
         </View>
       )}
       {isVisible && <ControlRows variant={variant} onGestureChange={onGestureChange} />}
@@ -68,8 +69,8 @@ export function Controls({file, variant, isVisible, notice, onGestureChange, onO
 
 const styles = StyleSheet.create({
   passThrough: {pointerEvents: 'box-none'},
-  stacked: {paddingTop: spacing.sm},
-  noticeSlot: {height: 80, justifyContent: 'center'},
+  topMargin: {paddingTop: spacing.sm},
+  noticeSlot: {height: 88, justifyContent: 'center'},
   rows: {flex: 1, justifyContent: 'center'},
   stackedRows: {
     gap: spacing.md,

@@ -15,11 +15,13 @@ export interface Notice {
   action: Action;
 }
 
-export function NoticeBar({notice: {icon, message, detail, action}}: {notice: Notice}) {
+/** `isTall` allows a second line for the message. */
+export function NoticeBar({notice, isTall}: {notice: Notice; isTall?: boolean}) {
+  const {icon, message, detail, action} = notice;
   return (
     <View role="status">
       <NoticeCard
-        isDense
+        messageLineCount={isTall ? 2 : 1}
         icon={<Icon name={icon} color="secondary" />}
         message={message}
         detail={detail}

@@ -56,7 +56,7 @@ export function SecondaryPage({file}: {file: SubtitleFile}) {
         {isSelected && candidate && (
           <View style={[commonStyles.row, styles.timing]}>
             <Text variant="detail" color="secondary" style={commonStyles.fill}>
-              Timing against the first subtitle
+              Timing
             </Text>
             <OffsetControl
               subject="second subtitle"

@@ -68,7 +68,7 @@ function useFirstLineNotice(): Notice | null {
   return {
     icon: 'lines',
     message: `“${line}”`,
-    detail: 'The first line. Tap as you hear it.',
+    detail: 'Tap as you hear this first line',
     action: {label: 'Start here', onPress: () => dispatch({type: 'syncToLine', cue})},
   };
 }

@@ -5,10 +5,7 @@ import {createSrtText} from '../../support/factories';
 import type {Seed, SeedFile} from '../../support/seedLibrary';
 
 export const LONG_TITLE =
-  'The Remarkably Long and Frequently Interrupted Journey of the Lighthouse Keeper Who Missed the Last Train Before Midnight'.slice(
-    0,
-    120,
-  );
+  'The Remarkably Long and Frequently Interrupted Journey of the Lighthouse Keeper Who Missed the Last Train Before Sunrise';
 export const CYRILLIC_BYTES = new Uint8Array(iconv.encode(createDialogueSrt('ru'), 'windows-1251'));
 /** 0:45:12, during "Meet me at the station" in a file made by `createFilmSrt`. */
 export const MID_FILM_MS = 2_712_000;
