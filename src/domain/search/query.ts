@@ -40,10 +40,15 @@ export function matchesFilter(result: SearchResult, filter: SearchFilter): boole
   );
 }
 
+/** Viewers also leave out punctuation, as in "enders game". */
+function toTitleKey(title: string): string {
+  return foldText(title).replace(/[\s'.,:!?-]/g, '');
+}
+
 /** Moves the results named exactly `title`, with or without their year, to the front. */
 export function rankExactTitlesFirst(results: SearchResult[], title: string): SearchResult[] {
-  const foldedTitle = foldText(title);
+  const titleKey = toTitleKey(title);
   const isExact = (result: SearchResult) =>
-    [result.title, `${result.title} ${result.year}`].map(foldText).includes(foldedTitle);
+    [result.title, `${result.title} ${result.year}`].map(toTitleKey).includes(titleKey);
   return [...results.filter(isExact), ...results.filter(result => !isExact(result))];
 }

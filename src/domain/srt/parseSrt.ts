@@ -10,7 +10,9 @@ const INTEGER = /^\s*\d+\s*$/;
 function splitBody(body: string): {cueText: string; untimedBlockCount: number} {
   const [cueText = '', ...paragraphs] = body.split(BLANK_LINES);
   // A lone number is an index that a blank line separates from its timing line.
-  const untimedBlocks = paragraphs.filter(paragraph => !INTEGER.test(paragraph));
+  const untimedBlocks = paragraphs.filter(
+    text => !INTEGER.test(text) && hasVisibleText(text.trim()),
+  );
   return {cueText: cueText.trim(), untimedBlockCount: untimedBlocks.length};
 }
 

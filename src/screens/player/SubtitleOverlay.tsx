@@ -83,5 +83,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     pointerEvents: 'box-none',
   },
-  block: {maxWidth: '100%'},
+  // A child cannot be the touch target, since a new cue replaces it in the middle of a drag.
+  block: {maxWidth: '100%', pointerEvents: 'box-only'},
 });

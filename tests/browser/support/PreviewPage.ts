@@ -66,9 +66,9 @@ export class PreviewPage {
     await this.find('button', 'Close player').waitFor();
   }
 
-  async importFiles(files: NamedBytes[]): Promise<void> {
+  async importFiles(files: NamedBytes[], buttonName = 'Import'): Promise<void> {
     const chooser = this.page.waitForEvent('filechooser');
-    await this.press('Import');
+    await this.press(buttonName);
     await (
       await chooser
     ).setFiles(
