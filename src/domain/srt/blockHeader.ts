@@ -20,15 +20,21 @@ export function createBlockHeaderPattern(): RegExp {
   return new RegExp(`\\n${SPACES}(?:${INDEX_LINE})?${timing}[^\\n]*`, 'g');
 }
 
-/** Returns the `bound` time of a matched header in milliseconds, or NaN if it is malformed. */
-export function readTimeMs(header: RegExpExecArray, bound: 'start' | 'end'): number {
-  const group = bound === 'start' ? 1 : 5;
+/** `group` is the index of the timestamp's first capture. Returns NaN if it did not match. */
+function readTimeMs(header: RegExpExecArray, group: number): number {
   const fraction = header[group + 3] ?? '';
-  const timeMs =
+  return (
     parseInt(header[group] ?? '') * 3_600_000 +
     parseInt(header[group + 1] ?? '') * 60_000 +
     parseInt(header[group + 2] ?? '') * 1000 +
     // The digits are a decimal fraction: ",5" is 500 ms.
-    parseInt(fraction.length === 3 ? fraction : `${fraction}000`.slice(0, 3));
-  return timeMs < MAX_TIME_MS ? timeMs : NaN;
+    parseInt(fraction.length === 3 ? fraction : `${fraction}000`.slice(0, 3))
+  );
+}
+
+/** Returns null if the matched `header` is malformed, or does not end after it starts. */
+export function readTiming(header: RegExpExecArray): {startMs: number; endMs: number} | null {
+  const startMs = readTimeMs(header, 1);
+  const endMs = readTimeMs(header, 5);
+  return startMs < endMs && endMs < MAX_TIME_MS ? {startMs, endMs} : null;
 }

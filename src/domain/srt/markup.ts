@@ -6,7 +6,8 @@ const HTML_TAG = String.raw`<\/?[a-z][\w.:-]{0,30}(?: ?\/?|\s[^<>=]{0,50}=[^<>]{
 const WEBVTT_TAG = String.raw`<(?:v [^<>]{1,50}|\d[\d:.]{8,11})>`;
 /** SubStation overrides such as `{\an8}`, and MicroDVD codes such as `{y:i}`. */
 const OVERRIDE = String.raw`\{(?:\\|[a-z]:)[^{}]{0,200}\}`;
-const MARKUP = new RegExp(`(${HTML_TAG}|${WEBVTT_TAG}|${OVERRIDE})`, 'i');
+const ANY_MARKUP = `${HTML_TAG}|${WEBVTT_TAG}|${OVERRIDE}`;
+const MARKUP = new RegExp(`(${ANY_MARKUP})`, 'i');
 
 const STYLE_TAG = /^<(\/?)([ibu])[\s>]/i;
 const LINE_BREAK = /\n|\\N|<(?:br|BR) ?\/?>/;
@@ -14,7 +15,7 @@ const LINE_BREAK = /\n|\\N|<(?:br|BR) ?\/?>/;
 const INVISIBLE_CHARACTERS = /[\x00-\x08\x0e-\x1f\ufeff]/g;
 // eslint-disable-next-line no-control-regex -- Must include INVISIBLE_CHARACTERS.
 const NEEDS_PARSING = /[<{&\\\x00-\x08\x0e-\x1f\ufeff]|\s\n|\n\s/;
-const STYLED_TEXT_START = /^<[ibu]>[^\s<{&\\]/;
+const TEXT_AFTER_MARKUP = new RegExp(String.raw`^(?:${ANY_MARKUP}){1,4}[^\s<{&\\]`, 'i');
 
 /** The number of open `<i>`, `<b>` and `<u>` tags. */
 type TagDepths = Record<string, number | undefined>;
@@ -81,5 +82,5 @@ export function hasVisibleText(cueText: string): boolean {
   const first = cueText[0] ?? '';
   const startsWithText =
     first > ' ' && first !== '<' && first !== '{' && first !== '&' && first !== '\\';
-  return startsWithText || STYLED_TEXT_START.test(cueText) || stripMarkup(cueText) !== '';
+  return startsWithText || TEXT_AFTER_MARKUP.test(cueText) || stripMarkup(cueText) !== '';
 }

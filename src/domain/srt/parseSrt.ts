@@ -1,5 +1,5 @@
 import type {Cue, ParsedSrt} from '../../types/cue';
-import {createBlockHeaderPattern, readTimeMs} from './blockHeader';
+import {createBlockHeaderPattern, readTiming} from './blockHeader';
 import {hasVisibleText} from './markup';
 import {normalizeLines} from './normalizeLines';
 
@@ -46,8 +46,7 @@ export function parseSrt(source: string): ParsedSrt {
 
   let header = headerPattern.exec(text);
   for (let blockNumber = 1; header !== null; blockNumber += 1) {
-    const startMs = readTimeMs(header, 'start');
-    const endMs = readTimeMs(header, 'end');
+    const timing = readTiming(header);
     const bodyStart = headerPattern.lastIndex;
     header = headerPattern.exec(text);
     const bodyEnd = header === null ? text.length : header.index;
@@ -62,10 +61,10 @@ export function parseSrt(source: string): ParsedSrt {
       skippedBlockCount += body.untimedBlockCount;
     }
 
-    const isTimingValid = startMs < endMs;
-    if (!isTimingValid) {
+    if (timing === null) {
       skippedBlockCount += 1;
     } else if (hasVisibleText(cueText)) {
+      const {startMs, endMs} = timing;
       cues.push({index: cues.length, startMs, endMs, text: cueText});
       if (endMs > durationMs) durationMs = endMs;
       if (startMs < lastStartMs) isSorted = false;
