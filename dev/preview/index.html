@@ -34,11 +34,12 @@
       #root {
         display: flex;
       }
-      /* A phone's scroll indicators take no space, and it draws no ring around a focused sheet. */
+      /* A phone's scroll indicators take no space, and it draws no ring around a focused field or sheet. */
       * {
         scrollbar-width: none;
         -webkit-font-smoothing: antialiased;
       }
+      input:focus,
       [tabindex='-1']:focus {
         outline: none;
       }

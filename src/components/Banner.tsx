@@ -23,7 +23,10 @@ interface Props {
 export function Banner({tone, message, detail, action}: Props) {
   const {icon, color, backgroundColor} = TONES[tone];
   return (
-    <View role="alert" style={[commonStyles.row, styles.banner, {backgroundColor}]}>
+    <View
+      role="alert"
+      aria-live="polite"
+      style={[commonStyles.row, styles.banner, {backgroundColor}]}>
       <Icon name={icon} color={color} />
       <View style={styles.texts}>
         <Text variant="label" color={tone === 'info' ? 'primary' : color}>

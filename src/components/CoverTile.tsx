@@ -9,13 +9,13 @@ export const COVER_SIZE = {width: 56, height: 76};
 
 /** Stands in for a poster: the first two letters of `title` on its tint. */
 export function CoverTile({title}: {title: string}) {
-  const letters = [...title.replace(/^(?:the|an?) |\s/gi, '')].slice(0, 2).join('');
+  const [firstLetter = '', secondLetter = ''] = [...title.replace(/^(?:the|an?) |\s/gi, '')];
   return (
     <View aria-hidden style={[commonStyles.centered, styles.tile]}>
       <Gradient colors={getCoverTint(title)} direction="diagonal" />
       <View style={[commonStyles.decoration, commonStyles.outline, styles.outline]} />
       <Text variant="headline" color="tertiary" allowFontScaling={false} numberOfLines={1}>
-        {letters}
+        {firstLetter.toUpperCase() + secondLetter}
       </Text>
     </View>
   );

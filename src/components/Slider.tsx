@@ -34,7 +34,8 @@ export function Slider({label, value, valueText, minimum, maximum, ...props}: Pr
   return (
     <View
       accessible
-      role="slider"
+      // iOS does not derive its adjustable trait from role="slider".
+      accessibilityRole="adjustable"
       aria-label={label}
       aria-valuemin={Math.round(minimum)}
       aria-valuemax={Math.round(maximum)}

@@ -60,7 +60,7 @@ export function TextField({label, icon = 'search', errorMessage, submitButton, .
         {submitButton ?? clearButton}
       </View>
       {Boolean(errorMessage) && (
-        <Text role="alert" variant="detail" color="error" style={styles.error}>
+        <Text role="alert" aria-live="polite" variant="detail" color="error" style={styles.error}>
           {errorMessage}
         </Text>
       )}
@@ -82,8 +82,6 @@ const styles = StyleSheet.create({
     fontFamily: fonts.regular,
     fontSize: 16,
     color: textColors.primary,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   error: {marginTop: spacing.sm, marginHorizontal: spacing.lg},
 });

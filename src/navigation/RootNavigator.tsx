@@ -38,10 +38,7 @@ export function RootNavigator() {
   }
 
   return (
-    <NavigationContainer
-      theme={THEME}
-      documentTitle={{enabled: false}}
-      onStateChange={handleStateChange}>
+    <NavigationContainer theme={THEME} onStateChange={handleStateChange}>
       <ImportProvider>
         <Stack.Navigator
           screenOptions={{

@@ -6,6 +6,7 @@ import type {SubtitleFile, TitleMetadata} from '../types/records';
 import {ignoreRejection} from '../utils/ignoreRejection';
 import type {AppStore} from './appStore';
 import {getLocalPath} from './paths';
+import {findFile} from './selectors';
 import {removeContent, writeContent} from './subtitleContent';
 
 export interface NewFile {
@@ -21,11 +22,13 @@ export interface AddedFile {
   skippedBlockCount: number;
 }
 
-/** Saves the record for content that is already on disk, replacing any record with its `id`. */
-export async function saveRecord(store: AppStore, newFile: NewFile, document: SrtDocument) {
-  const {id, metadata, remoteId, bytes} = newFile;
+export function createRecord(
+  {id, metadata, remoteId, bytes}: NewFile,
+  document: SrtDocument,
+  addedAt: number,
+): SubtitleFile {
   // Parsing drops the fields of `metadata` that a record does not have.
-  let file = subtitleFileSchema.parse({
+  return subtitleFileSchema.parse({
     ...metadata,
     id,
     source: remoteId === null ? 'imported' : 'downloaded',
@@ -35,27 +38,29 @@ export async function saveRecord(store: AppStore, newFile: NewFile, document: Sr
     encoding: document.encoding,
     cueCount: document.cues.length,
     durationMs: document.durationMs,
-    addedAt: store.clock.getWallMs(),
+    addedAt,
     lastOpenedAt: null,
   });
-  await store.update(({files}) => {
-    const otherFiles = files.filter(other => other.id !== id);
-    if (remoteId === null) file = {...file, title: createUniqueTitle(file, otherFiles)};
-    return {files: [...otherFiles, file]};
-  });
-  return file;
+}
+
+/** Replaces any record with the same id. The title of an imported duplicate gets a suffix. */
+export function insertRecord(files: SubtitleFile[], file: SubtitleFile): SubtitleFile[] {
+  const otherFiles = files.filter(other => other.id !== file.id);
+  const title = file.source === 'imported' ? createUniqueTitle(file, otherFiles) : file.title;
+  return [...otherFiles, {...file, title}];
 }
 
 /** Parses, writes the content, then saves the record. A failure leaves no file and no record. */
 export async function addFile(store: AppStore, newFile: NewFile): Promise<AddedFile> {
   const document = readSrtDetectingEncoding(newFile.bytes);
-  const content = {localPath: getLocalPath(newFile.id)};
-  await writeContent(store.fileSystem, content, newFile.bytes);
+  const file = createRecord(newFile, document, store.clock.getWallMs());
+  await writeContent(store.fileSystem, file, newFile.bytes);
   try {
-    const file = await saveRecord(store, newFile, document);
-    return {file, skippedBlockCount: document.skippedBlockCount};
+    await store.update(({files}) => ({files: insertRecord(files, file)}));
   } catch (error) {
-    await ignoreRejection(removeContent(store.fileSystem, content));
+    await ignoreRejection(removeContent(store.fileSystem, file));
     throw error;
   }
+  const savedFile = findFile(store.state.getState(), file.id) ?? file;
+  return {file: savedFile, skippedBlockCount: document.skippedBlockCount};
 }

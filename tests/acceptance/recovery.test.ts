@@ -61,3 +61,14 @@ test('a render error shows a recovery screen that starts the app again', async (
   expect(screen.getByLabelText('Movie or series title')).toBeOnTheScreen();
   consoleError.mockRestore();
 });
+
+test('mounting the app again, as Android does, shares the store that is already open', async () => {
+  const app = await renderApp({files: FILES});
+  const readBase64 = jest.spyOn(app.fileSystem, 'readBase64');
+
+  await app.remount();
+  await press('Library', 'tab');
+
+  expect(viewer.getLibraryTitles()).toEqual(['Buoy', 'Anchor']);
+  expect(readBase64).not.toHaveBeenCalled();
+});

@@ -60,7 +60,7 @@ test('the default language applies to the search form', async () => {
 test('the default font size applies to a file that has none of its own', async () => {
   await viewer.renderPlayer({files: [{name: 'Harbor.srt'}], settings: {defaultFontSizePt: 30}});
 
-  expect(screen.getByRole('slider', {name: 'Font size'})).toHaveAccessibilityValue({now: 30});
+  expect(screen.getByRole('adjustable', {name: 'Font size'})).toHaveAccessibilityValue({now: 30});
 });
 
 test('clearing recent searches leaves them in no file', async () => {

@@ -137,7 +137,9 @@ test('9. the text position and font size are restored', async () => {
   expect(app.readStore().playbackStates).toMatchObject([
     {overlayX: 0.2, overlayY: 0.05, fontSizePt: 40},
   ]);
-  expect(screen.getByRole('slider', {name: 'Font size'})).toHaveAccessibilityValue({text: '40 pt'});
+  expect(screen.getByRole('adjustable', {name: 'Font size'})).toHaveAccessibilityValue({
+    text: '40 pt',
+  });
 });
 
 test('10. offline, playback works and search is disabled', async () => {

@@ -109,15 +109,21 @@ test('a position and size set by hand are restored, and stay on screen after rot
   await expect(block).toBeInViewport({ratio: 1});
 });
 
-test('a tap on the text shows the controls again', async ({app}) => {
-  await app.open({files: [{name: 'Harbor.srt', playback: {positionMs: 5000}}]});
-  await app.openPlayer('Harbor');
-  await app.find('button', 'Show controls').waitFor();
+for (const [target, y] of [
+  ['the text', 717],
+  ['the space beside the text', 660],
+  ['the empty surface', 200],
+] as const) {
+  test(`a tap on ${target} shows the controls again`, async ({app, page}) => {
+    await app.open({files: [{name: 'Harbor.srt', playback: {positionMs: 5000}}]});
+    await app.openPlayer('Harbor');
+    await app.find('button', 'Show controls').waitFor();
 
-  await app.page.getByTestId('subtitle-block').click();
+    await page.mouse.click(195, y);
 
-  await expect(app.find('button', 'Play')).toBeVisible();
-});
+    await expect(app.find('button', 'Play')).toBeVisible();
+  });
+}
 
 for (const overlayY of [0, 0.5, 0.85]) {
   test(`48 pt text at height ${overlayY} stays on screen and clear of the controls at every size`, async ({

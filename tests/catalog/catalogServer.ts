@@ -6,7 +6,7 @@ import {createSrtText} from '../support/factories';
 
 export const API_KEY = 'test-key';
 /** The adapter accepts only HTTPS links. The test transport maps this origin to the server. */
-export const LINK_ORIGIN = 'https://files.catalog.test';
+const LINK_ORIGIN = 'https://files.catalog.test';
 
 export interface ReceivedRequest {
   method: string;
@@ -109,15 +109,21 @@ async function startCatalogServer() {
   await new Promise(resolve => server.listen(0, '127.0.0.1', resolve));
   const origin = `http://127.0.0.1:${server.address().port}`;
   installTransport(origin, sentRequests);
+  const catalog = createHttpCatalog(
+    {baseUrl: `${origin}/api`, apiKey: API_KEY},
+    {getWallMs: () => Date.now(), getMonotonicMs: () => 0},
+  );
 
   return {
     handlers,
     requests,
     sentRequests,
-    catalog: createHttpCatalog(
-      {baseUrl: `${origin}/api`, apiKey: API_KEY},
-      {getWallMs: () => Date.now(), getMonotonicMs: () => 0},
-    ),
+    catalog,
+    search: (overrides = {}, signal?: AbortSignal) =>
+      catalog.search(
+        {query: 'Harbor', languageCode: 'fr', mediaType: 'all', page: 1, ...overrides},
+        signal,
+      ),
     /** Makes `endpoint` hang. Resolves when a request arrives, with a promise of its disconnection. */
     holdNextRequest: (endpoint: keyof typeof handlers) =>
       new Promise<{disconnection: Promise<unknown>}>(resolve => {

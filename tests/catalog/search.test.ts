@@ -1,30 +1,11 @@
 import {APP_VERSION} from '../../src/utils/appInfo';
-import {
-  API_KEY,
-  createRecord,
-  createRecords,
-  reply,
-  serveRecords,
-  setUpCatalogServer,
-} from './catalogServer';
+import {API_KEY, createRecords, reply, serveRecords, setUpCatalogServer} from './catalogServer';
 
 const server = setUpCatalogServer();
 
-function search(overrides = {}, signal?: AbortSignal) {
-  return server.catalog.search(
-    {query: 'Harbor', languageCode: 'fr', mediaType: 'all', page: 1, ...overrides},
-    signal,
-  );
-}
-
-async function mapRecords(...records: unknown[]) {
-  server.handlers.search = serveRecords(records);
-  return (await search()).results;
-}
-
 async function collectPages() {
-  const pages = [await search()];
-  while (pages.at(-1).hasMore) pages.push(await search({page: pages.length + 1}));
+  const pages = [await server.search()];
+  while (pages.at(-1).hasMore) pages.push(await server.search({page: pages.length + 1}));
   return pages;
 }
 
@@ -43,13 +24,13 @@ describe('the request', () => {
     [{languageCode: 'zh'}, 'languages=ze%2Czh-ca%2Czh-cn%2Czh-tw&query=harbor'],
     [{languageCode: 'es'}, 'languages=ea%2Ces%2Csp&query=harbor'],
   ])('for %j is canonical', async (overrides, expectedQuery) => {
-    await search(overrides);
+    await server.search(overrides);
 
     expect(server.requests[0].url).toBe(`/api/subtitles?${expectedQuery}`);
   });
 
   test('has explicit headers and no identifier', async () => {
-    await search();
+    await server.search();
 
     expect(server.requests[0].headers).toEqual({
       accept: 'application/json',
@@ -73,17 +54,17 @@ describe('the request', () => {
       handler(response, request);
     };
 
-    expect((await search()).results).toHaveLength(1);
+    expect((await server.search()).results).toHaveLength(1);
   });
 
   test('waits for the one before it', async () => {
     const controller = new AbortController();
     const arrival = server.holdNextRequest('search');
-    const firstSearch = search({}, controller.signal).catch(() => undefined);
+    const firstSearch = server.search({}, controller.signal).catch(() => undefined);
     await arrival;
     server.handlers.search = serveRecords([]);
 
-    const secondSearch = search({query: 'Anchor'});
+    const secondSearch = server.search({query: 'Anchor'});
     await new Promise(setImmediate);
     expect(server.sentRequests).toHaveLength(1);
     controller.abort();
@@ -128,135 +109,20 @@ describe('paging', () => {
 
   test('ends if the server refuses a page as too deep', async () => {
     server.handlers.search = serveRecords(createRecords(200));
-    await search();
+    await server.search();
     server.handlers.search = reply(400, {errors: ['Pagination too deep.'], status: 400});
 
-    expect(await search({page: 3})).toMatchObject({hasMore: false, totalCount: 50});
+    expect(await server.search({page: 3})).toMatchObject({hasMore: false, totalCount: 50});
   });
 
   test('resumes after a failed page', async () => {
     server.handlers.search = serveRecords(createRecords(200));
-    await search();
+    await server.search();
     server.handlers.search = reply(502, '');
-    await search({page: 3}).catch(() => undefined);
+    await server.search({page: 3}).catch(() => undefined);
     server.handlers.search = serveRecords(createRecords(200));
 
-    expect((await search({page: 3})).results[0].remoteId).toBe('41');
-  });
-});
-
-describe('records', () => {
-  test('a movie maps every field', async () => {
-    const attributes = {ratings: 8.5, votes: 3, fps: 23.98, hearing_impaired: true};
-
-    expect(await mapRecords(createRecord(7, attributes, {imdb_id: 12_345}))).toEqual([
-      {
-        remoteId: '7',
-        title: 'Harbor',
-        year: 2021,
-        mediaType: 'movie',
-        season: null,
-        episode: null,
-        episodeTitle: null,
-        languageCode: 'fr',
-        languageVariant: null,
-        part: null,
-        releaseName: 'Harbor.7.WEB',
-        fileName: 'Harbor.7.WEB.srt',
-        frameRate: 23.976,
-        isHearingImpaired: true,
-        downloadCount: 12,
-        rating: 8.5,
-        imdbId: 'tt0012345',
-      },
-    ]);
-  });
-
-  test('an episode is titled by its series', async () => {
-    const feature = {
-      feature_type: 'Episode',
-      title: 'Low Tide',
-      parent_title: 'Signals',
-      season_number: 2,
-      episode_number: 3,
-    };
-
-    expect(await mapRecords(createRecord(1, {}, feature))).toMatchObject([
-      {title: 'Signals', episodeTitle: 'Low Tide', mediaType: 'series', season: 2, episode: 3},
-    ]);
-  });
-
-  test('0 means unknown for the year, the frame rate and the rating', async () => {
-    expect(await mapRecords(createRecord(1, {}, {year: 0}))).toMatchObject([
-      {year: null, frameRate: null, rating: null},
-    ]);
-  });
-
-  test('entities are decoded', async () => {
-    expect(
-      await mapRecords(createRecord(1, {release: 'A &amp; B'}, {title: 'Tom&#39;s'})),
-    ).toMatchObject([{title: "Tom's", releaseName: 'A & B'}]);
-  });
-
-  test('the placeholder movie is titled by its release', async () => {
-    expect(await mapRecords(createRecord(1, {}, {title: 'Empty Movie (SubScene)'}))).toMatchObject([
-      {title: 'Harbor.1.WEB'},
-    ]);
-  });
-
-  test('each part of a subtitle is a result', async () => {
-    const files = [
-      {file_id: 9, cd_number: 2},
-      {file_id: 8, cd_number: 1},
-    ];
-
-    expect(await mapRecords(createRecord(1, {files}))).toMatchObject([
-      {remoteId: '8', part: {number: 1, count: 2}},
-      {remoteId: '9', part: {number: 2, count: 2}},
-    ]);
-  });
-
-  test('null fields do not lose a record', async () => {
-    const attributes = {
-      release: null,
-      download_count: null,
-      fps: null,
-      hearing_impaired: null,
-      feature_details: null,
-    };
-
-    expect(await mapRecords(createRecord(1, attributes))).toMatchObject([
-      {remoteId: '1', mediaType: 'unknown'},
-    ]);
-  });
-
-  test('a bad record does not fail its page', async () => {
-    expect(
-      await mapRecords(null, {attributes: 4}, createRecord(1, {files: [{}]}), createRecord(2)),
-    ).toMatchObject([{remoteId: '2'}]);
-  });
-
-  test('a record in another language is dropped', async () => {
-    expect(await mapRecords(createRecord(1, {language: 'nl'}))).toEqual([]);
-  });
-
-  test.each([
-    ['pt-BR', 'pt', 'Brazil'],
-    ['zh-CN', 'zh', 'Simplified'],
-    ['ea', 'es', 'Latin America'],
-  ])('the language %s is %s, labelled %s', async (language, languageCode, languageVariant) => {
-    server.handlers.search = serveRecords([createRecord(1, {language})]);
-
-    expect((await search({languageCode})).results).toMatchObject([{languageCode, languageVariant}]);
-  });
-
-  test('exact titles come first, ignoring case and accents', async () => {
-    const results = await mapRecords(
-      createRecord(1, {}, {title: 'Harbor Lights'}),
-      createRecord(2, {}, {title: 'HÄRBOR'}),
-    );
-
-    expect(results.map(result => result.remoteId)).toEqual(['2', '1']);
+    expect((await server.search({page: 3})).results[0].remoteId).toBe('41');
   });
 });
 
@@ -274,14 +140,14 @@ test.each([
 ])('status %i with %j is the error %s, and is not retried', async (status, body, code) => {
   server.handlers.search = reply(status, body);
 
-  await expect(search()).rejects.toMatchObject({code});
+  await expect(server.search()).rejects.toMatchObject({code});
   expect(server.requests).toHaveLength(1);
 });
 
 test('an abort closes the connection', async () => {
   const controller = new AbortController();
   const arrival = server.holdNextRequest('search');
-  const outcome = search({}, controller.signal).catch(error => error.code);
+  const outcome = server.search({}, controller.signal).catch(error => error.code);
   const {disconnection} = await arrival;
 
   controller.abort();

@@ -6,7 +6,7 @@ import type {SubtitleFile} from '../../src/types/records';
 
 export type CueTuple = [startMs: number, endMs: number, text?: string];
 
-export const THREE_CUES: CueTuple[] = [
+const THREE_CUES: CueTuple[] = [
   [1000, 3000, 'First line'],
   [4000, 6000, 'Second line'],
   [7000, 9000, 'Third line'],

@@ -67,7 +67,8 @@ function createServices(fileSystem: FakeFileSystem) {
 
 export async function launchApp(fileSystem: FakeFileSystem, overrides?: Partial<AppServices>) {
   const services = createServices(fileSystem);
-  render(<App services={{...services, ...overrides}} />);
+  const element = <App services={{...services, ...overrides}} />;
+  render(element);
   await advanceTime();
 
   return {
@@ -87,6 +88,11 @@ export async function launchApp(fileSystem: FakeFileSystem, overrides?: Partial<
       );
       await press('Library', 'tab');
       await press('Import');
+    },
+    async remount() {
+      screen.unmount();
+      render(element);
+      await advanceTime();
     },
     /** Kills the process: nothing that runs during unmounting reaches the disk. */
     async restart() {

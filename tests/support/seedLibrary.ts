@@ -23,8 +23,8 @@ export interface Seed {
   files?: SeedFile[];
   settings?: Partial<Settings>;
   recentQueries?: SearchCriteria[];
-  /** Applied last: text to write at a path, as damage to the store would. */
-  overwrites?: Record<string, string>;
+  /** Applied last: text to write at a path, as damage to the store would. Null is unreadable. */
+  overwrites?: Record<string, string | null>;
 }
 
 export const STORE_PATH = '/documents/store/store.json';
@@ -53,6 +53,8 @@ export async function seedLibrary({
   }
   if (settings) await updateSettings(store, settings);
   for (const criteria of recentQueries) await addRecentQuery(store, criteria);
-  for (const [path, text] of Object.entries(overwrites)) fileSystem.entries.set(path, btoa(text));
+  for (const [path, text] of Object.entries(overwrites)) {
+    fileSystem.entries.set(path, text === null ? null : btoa(text));
+  }
   return fileSystem;
 }

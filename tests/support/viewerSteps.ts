@@ -73,7 +73,7 @@ export async function renderPlayer(seed: Seed, title = 'Harbor') {
   return app;
 }
 
-export async function showControls(): Promise<void> {
+async function showControls(): Promise<void> {
   if (screen.queryByLabelText('Show controls')) await press('Show controls');
 }
 
@@ -97,7 +97,7 @@ export function queryCue(text: string | RegExp) {
 
 /** Drags the named slider to `value`, and releases it. */
 export async function slideTo(name: string, value: number): Promise<void> {
-  const slider = screen.getByRole('slider', {name}).findByProps({tapToSeek: true});
+  const slider = screen.getByRole('adjustable', {name}).findByProps({tapToSeek: true});
   fireEvent(slider, 'slidingStart', value);
   fireEvent(slider, 'valueChange', value);
   await advanceTime();

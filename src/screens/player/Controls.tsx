@@ -28,7 +28,8 @@ function ControlRows({variant, onGestureChange}: Pick<Props, 'variant' | 'onGest
   return (
     <Animated.View
       entering={FadeIn.duration(TRANSITION_MS)}
-      style={[styles.passThrough, styles.rows, variant === 'stacked' && styles.stackedRows]}>
+      pointerEvents="box-none"
+      style={[styles.rows, variant === 'stacked' && styles.stackedRows]}>
       <View style={[styles.passThrough, commonStyles.row, styles.transportRow]}>
         {variant === 'wide' && offsetControl}
         <TransportButtons variant={variant} />

@@ -24,9 +24,11 @@ export function Scrubber({onGestureChange}: {onGestureChange: (isActive: boolean
   }
 
   function previewPosition(targetMs: number): void {
-    setHeldPositionMs(targetMs);
+    // A hardware keyboard changes the value without a gesture.
+    const isHeld = heldPositionMs !== null;
+    if (isHeld) setHeldPositionMs(targetMs);
     // During playback the seek waits for the release, since touching the end would stop it.
-    if (!isPlaying) dispatch({type: 'seek', positionMs: Math.round(targetMs)});
+    if (!isHeld || !isPlaying) dispatch({type: 'seek', positionMs: Math.round(targetMs)});
   }
 
   function endGesture(targetMs: number): void {

@@ -52,8 +52,8 @@ export function SubtitleOverlay({showsHandle, onDragChange, onTap, ...geometry}:
   }
 
   return (
-    <Animated.View style={[styles.area, areaStyle]}>
-      <Animated.View style={[styles.anchorBox, anchorBoxStyle]}>
+    <Animated.View pointerEvents="box-none" style={[styles.area, areaStyle]}>
+      <Animated.View pointerEvents="box-none" style={[styles.anchorBox, anchorBoxStyle]}>
         <GestureDetector gesture={Gesture.Race(panGesture, tapGesture)}>
           <View
             accessible
@@ -76,12 +76,11 @@ export function SubtitleOverlay({showsHandle, onDragChange, onTap, ...geometry}:
 }
 
 const styles = StyleSheet.create({
-  area: {position: 'absolute', pointerEvents: 'box-none'},
+  area: {position: 'absolute'},
   anchorBox: {
     maxWidth: '100%',
     alignItems: 'center',
     justifyContent: 'center',
-    pointerEvents: 'box-none',
   },
   // A child cannot be the touch target, since a new cue replaces it in the middle of a drag.
   block: {maxWidth: '100%', pointerEvents: 'box-only'},

@@ -1,3 +1,4 @@
+import type * as z from 'zod';
 import {createStore} from 'zustand/vanilla';
 import type {StoreApi} from 'zustand/vanilla';
 import type {CueTimeline} from '../../domain/playback/cueTimeline';
@@ -8,6 +9,7 @@ import type {Command, Playback} from '../../domain/playback/playback';
 import {createTransport, endIfFinished, getPositionMs} from '../../domain/playback/transport';
 import type {PlaybackChanges} from '../../store/playbackStates';
 import type {Cue} from '../../types/cue';
+import {playbackStateSchema} from '../../types/records';
 import type {PlaybackState} from '../../types/records';
 import type {Clock} from '../../types/services';
 
@@ -16,10 +18,15 @@ const MAX_TIMER_MS = 250;
 /** A gesture or a run of taps is saved once, after it ends. */
 const SAVE_DELAY_MS = 400;
 
-export type Preferences = Omit<
-  PlaybackState,
-  'fileId' | 'positionMs' | 'offsetMs' | 'playbackRate' | 'updatedAt'
->;
+/** The saved state that is not part of the transport. */
+const preferencesSchema = playbackStateSchema.omit({
+  fileId: true,
+  positionMs: true,
+  offsetMs: true,
+  playbackRate: true,
+  updatedAt: true,
+});
+type Preferences = z.infer<typeof preferencesSchema>;
 
 export interface SessionState extends Frame {
   playback: Playback;
@@ -46,29 +53,13 @@ interface Options {
 
 /** Runs the pure playback rules against the clock, with one timer that wakes at the next change. */
 export function createPlayerSession({savedState, timeline, clock, onSave}: Options): PlayerSession {
-  const {
-    fontSizePt,
-    overlayX,
-    overlayY,
-    positionLocked,
-    dimLevel,
-    secondaryFileId,
-    secondaryOffsetMs,
-  } = savedState;
+  const {secondaryOffsetMs} = savedState;
   const timelines = {primary: timeline, secondary: null as CueTimeline | null};
   const initialTransport = createTransport(savedState, timeline.durationMs);
   const state = createStore<SessionState>(() => ({
     ...computeFrame({...timelines, secondaryOffsetMs}, initialTransport, 0).frame,
     playback: createPlayback(initialTransport),
-    preferences: {
-      fontSizePt,
-      overlayX,
-      overlayY,
-      positionLocked,
-      dimLevel,
-      secondaryFileId,
-      secondaryOffsetMs,
-    },
+    preferences: preferencesSchema.parse(savedState),
     cues: timeline.cues,
   }));
   let frameTimer: ReturnType<typeof setTimeout> | undefined;

@@ -1,13 +1,28 @@
 import {useEffect, useState} from 'react';
+import {useApp} from '../../hooks/AppContext';
+import {useSubscription} from '../../hooks/useSubscription';
+import type {SessionState} from './playerSession';
 import {useSession} from './SessionContext';
 
 const AUTO_HIDE_DELAY_MS = 3000;
+
+function isEnded({playback}: SessionState): boolean {
+  return playback.transport.status === 'ended';
+}
 
 /** Hides the controls after a time without a command or a change of preference. */
 export function useAutoHide(isSuspended: boolean): {isVisible: boolean; toggle: () => void} {
   const session = useSession();
   const [isVisible, setIsVisible] = useState(true);
   if (isSuspended && !isVisible) setIsVisible(true);
+  // Otherwise a viewer who returns to the app, or reaches the end, would face a black screen.
+  useSubscription(
+    useApp().services.appLifecycle,
+    state => state === 'active' && setIsVisible(true),
+  );
+  useSubscription(session.state, (state, previous) => {
+    if (isEnded(state) && !isEnded(previous)) setIsVisible(true);
+  });
 
   useEffect(() => {
     if (!isVisible || isSuspended) return undefined;

@@ -1,12 +1,11 @@
 import type {SubtitleCatalog} from '../../types/catalog';
 import {AppError} from '../../utils/AppError';
 
-export const CATALOG_TIMEOUT_MS = 10_000;
+const TIMEOUT_MS = 10_000;
 
 /** Settles at the deadline or on abort even if `task` ignores its signal. */
 function runWithTimeout<Result>(
   task: (signal: AbortSignal) => Promise<Result>,
-  timeoutMs: number,
   callerSignal?: AbortSignal,
 ): Promise<Result> {
   return new Promise((resolve, reject) => {
@@ -19,8 +18,8 @@ function runWithTimeout<Result>(
     };
     const cancel = () => abortWith(new AppError('canceled', 'The caller aborted the catalog call'));
     const timer = setTimeout(
-      () => abortWith(new AppError('timeout', `The catalog call exceeded ${timeoutMs} ms`)),
-      timeoutMs,
+      () => abortWith(new AppError('timeout', `The catalog call exceeded ${TIMEOUT_MS} ms`)),
+      TIMEOUT_MS,
     );
     const cleanUp = () => {
       clearTimeout(timer);
@@ -34,17 +33,13 @@ function runWithTimeout<Result>(
 }
 
 /** Limits the total time of each call to `catalog`. */
-export function withTimeout(catalog: SubtitleCatalog, timeoutMs = CATALOG_TIMEOUT_MS) {
+export function withTimeout(catalog: SubtitleCatalog) {
   return {
     search: (request, callerSignal) =>
-      runWithTimeout(signal => catalog.search(request, signal), timeoutMs, callerSignal),
+      runWithTimeout(signal => catalog.search(request, signal), callerSignal),
     details: (remoteId, callerSignal) =>
-      runWithTimeout(signal => catalog.details(remoteId, signal), timeoutMs, callerSignal),
+      runWithTimeout(signal => catalog.details(remoteId, signal), callerSignal),
     download: (remoteId, options) =>
-      runWithTimeout(
-        signal => catalog.download(remoteId, {...options, signal}),
-        timeoutMs,
-        options?.signal,
-      ),
+      runWithTimeout(signal => catalog.download(remoteId, {...options, signal}), options?.signal),
   } satisfies SubtitleCatalog;
 }

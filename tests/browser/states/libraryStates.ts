@@ -2,10 +2,8 @@ import type {NamedBytes} from '../../../dev/fakes/fakeDevice';
 import {createNamedFile} from '../../support/factories';
 import {STORE_PATH} from '../../support/seedLibrary';
 import type {PreviewPage} from '../support/PreviewPage';
-import type {AppState, AppStates} from './appState';
+import type {AppState, AppStates, Step} from './appState';
 import {CYRILLIC_BYTES, LIBRARY, LONG_TITLE} from './seeds';
-
-type Step = (app: PreviewPage) => Promise<unknown>;
 
 function createTabState(
   tab: string,
@@ -94,6 +92,14 @@ export const LIBRARY_STATES: AppStates = {
     pressInOrder(MENU, 'Share'),
     MISSING_FILE_SEED,
   ),
+  'import-progress': createTabState('Library', 'Importing 1 of 3', async app => {
+    await app.stallReads();
+    await app.importFiles(MIXED_FILES);
+  }),
+  'import-too-large': createImportState(
+    [createNamedFile('Film.mkv', new Uint8Array(6_000_000))],
+    'larger than 5 MB',
+  ),
   'import-added': createImportState([createNamedFile('Heat.1995.en.srt')], 'Added to library'),
   'import-legacy-encoding': createImportState([MIXED_FILES[2]], 'Read as Cyrillic'),
   'import-invalid': createImportState([INVALID_FILE], "isn't a valid SRT"),
@@ -112,6 +118,7 @@ export const LIBRARY_STATES: AppStates = {
   'settings-licenses': createTabState('Settings', '480 Design', pressInOrder('Licenses')),
   'store-restored': {seed: {...LIBRARY, overwrites: DAMAGE}, text: 'Library restored'},
   'store-reset': {seed: {files: [{name: 'Heat.srt'}], overwrites: DAMAGE}, text: 'Library rebuilt'},
+  'store-unreadable': {seed: {overwrites: {[STORE_PATH]: null}}, text: "couldn't be read just now"},
   'store-too-new': {
     seed: {overwrites: {[STORE_PATH]: '{"schemaVersion": 99}'}},
     text: 'newer version',

@@ -2,10 +2,8 @@ import type {PlaybackChanges} from '../../../src/store/playbackStates';
 import {createSrtText} from '../../support/factories';
 import type {Seed, SeedFile} from '../../support/seedLibrary';
 import type {PreviewPage} from '../support/PreviewPage';
-import type {AppState, AppStates} from './appState';
+import type {AppState, AppStates, Step} from './appState';
 import {createFilm, CYRILLIC_BYTES, LONG_TITLE, MID_FILM_MS} from './seeds';
-
-type Step = (app: PreviewPage) => Promise<unknown>;
 
 /** Opens the last of the seed's files. The controls stay visible unless `hidesControls` is set. */
 function createPlayerState(
@@ -137,6 +135,10 @@ export const PLAYER_STATES: AppStates = {
     'Next episode',
   ),
   'player-find-episode': createPlayerState({files: [FINISHED_EPISODE]}, 'Find episode'),
+  'player-unreadable': createPlayerState(
+    {...seedFilm(), overwrites: {'/documents/subtitles/file-0.srt': null}},
+    "couldn't be read",
+  ),
   'player-missing-file': createPlayerState(
     {files: [{name: 'Parasite.en.srt', remoteId: '1001', isMissing: true}]},
     'File not found',

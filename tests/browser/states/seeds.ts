@@ -11,7 +11,7 @@ export const CYRILLIC_BYTES = new Uint8Array(iconv.encode(createDialogueSrt('ru'
 export const MID_FILM_MS = 2_712_000;
 
 /** Two hours of dialogue. */
-export function createFilmSrt(languageCode: string): string {
+function createFilmSrt(languageCode: string): string {
   const lines = DIALOGUES[languageCode];
   return createSrtText(
     Array.from({length: 1284}, (_, index) => [

@@ -121,6 +121,14 @@ export class PreviewPage {
     );
   }
 
+  /** Makes every later read of a file wait forever. */
+  async stallReads(): Promise<void> {
+    await this.page.evaluate(() => {
+      const readBase64 = () => new Promise(() => undefined);
+      Object.assign(window.previewServices?.fileSystem ?? {}, {readBase64});
+    });
+  }
+
   async goOffline(): Promise<void> {
     await this.page.evaluate(() => window.previewServices?.networkMonitor.emit(false));
   }
