@@ -19,8 +19,8 @@ interface Props {
 export function NoticeCard({icon, message, detail, actions = [], messageLineCount}: Props) {
   const isDense = messageLineCount !== undefined;
   return (
-    <View style={[commonStyles.row, commonStyles.outline, styles.card]}>
-      {icon}
+    <View style={[commonStyles.outline, styles.card]}>
+      {icon && <View style={styles.icon}>{icon}</View>}
       <View style={[styles.texts, isDense && styles.denseTexts]}>
         <ControlText numberOfLines={messageLineCount ?? 3}>{message}</ControlText>
         {Boolean(detail) && (
@@ -38,12 +38,14 @@ export function NoticeCard({icon, message, detail, actions = [], messageLineCoun
 
 const styles = StyleSheet.create({
   card: {
-    gap: spacing.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
     paddingLeft: spacing.lg,
     paddingRight: spacing.sm,
     borderRadius: radii.card,
     backgroundColor: colors.toast,
   },
-  texts: {flex: 1, marginLeft: spacing.sm, paddingVertical: spacing.lg},
+  icon: {marginRight: spacing.md},
+  texts: {flex: 1, paddingVertical: spacing.lg},
   denseTexts: {paddingVertical: spacing.sm},
 });

@@ -48,7 +48,7 @@ const styles = StyleSheet.create({
     paddingTop: spacing.lg + 4,
     paddingBottom: spacing.md,
   },
-  shortHeader: {paddingTop: spacing.sm, paddingBottom: spacing.sm},
+  shortHeader: {paddingTop: spacing.sm, paddingRight: spacing.sm, paddingBottom: spacing.sm},
   titleRow: {gap: spacing.sm + 2},
   inlineTitle: {maxWidth: '30%'},
 });

@@ -44,7 +44,9 @@ const SCENARIOS: [string, Seed, Action][] = [
   ],
 ];
 
-/** `error` fails one operation. `crash` fails it and every later one, as killing the process does. */
+/**
+ * `error` fails one operation. `crash` fails it and every later one, as killing the process does.
+ */
 type FaultKind = 'error' | 'crash';
 
 function injectFault(fileSystem: FakeFileSystem, kind: FaultKind) {

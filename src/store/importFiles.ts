@@ -55,7 +55,9 @@ async function importFile(store: AppStore, source: ImportSource): Promise<Import
   }
 }
 
-/** Imports in order and never rejects. `onProgress` receives the index of the file about to start. */
+/**
+ * Imports in order and never rejects. `onProgress` receives the index of the file about to start.
+ */
 export async function importFiles(
   store: AppStore,
   sources: ImportSource[],

@@ -33,7 +33,9 @@ async function loadStore(services: StoreServices, deviceLocale: string): Promise
   return {store: createAppStore(services, storeFile, initialData), recovery};
 }
 
-/** Loads the store and finishes what the last run left. Rejects with `readFailed` or `storeTooNew`. */
+/**
+ * Loads the store and finishes what the last run left. Rejects with `readFailed` or `storeTooNew`.
+ */
 export async function openStore(services: StoreServices, deviceLocale: string) {
   const {store, recovery} = await loadStore(services, deviceLocale).catch(
     rethrowAs('readFailed', `Cannot load the store in ${services.fileSystem.documentsDirectory}`),

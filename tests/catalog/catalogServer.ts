@@ -79,7 +79,10 @@ export function serveLink(overrides = {}): Handler {
   });
 }
 
-/** Installs an XMLHttpRequest that, like React Native's, may set User-Agent and sends cookies by default. */
+/**
+ * Installs an XMLHttpRequest that, like React Native's, may set User-Agent and sends cookies by
+ * default.
+ */
 function installTransport(origin: string, sentRequests: object[]): void {
   globalThis.XMLHttpRequest = class extends NodeXMLHttpRequest {
     _restrictedHeaders = {};
@@ -124,7 +127,9 @@ async function startCatalogServer() {
         {query: 'Harbor', languageCode: 'fr', mediaType: 'all', page: 1, ...overrides},
         signal,
       ),
-    /** Makes `endpoint` hang. Resolves when a request arrives, with a promise of its disconnection. */
+    /**
+     * Makes `endpoint` hang. Resolves when a request arrives, with a promise of its disconnection.
+     */
     holdNextRequest: (endpoint: keyof typeof handlers) =>
       new Promise<{disconnection: Promise<unknown>}>(resolve => {
         handlers[endpoint] = response =>

@@ -1,4 +1,4 @@
-// Writes screenshots/<size>/<state>.png. Select with, for example: npm run screenshots -- -g "split.*player"
+// Writes screenshots/<size>/<state>.png.
 import type {Page} from '@playwright/test';
 import {APP_STATES, reachState} from '../browser/states';
 import {test} from '../browser/support/test';

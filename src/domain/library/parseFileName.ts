@@ -11,7 +11,9 @@ const EXTENSIONS = /(?:\.(?:srt|txt))+$/i;
 const COPY_SUFFIX = / ?\(\d{1,2}\)$/;
 const RELEASE_TAGS =
   / [[(]?(?:\d{3,4}p|4k|blu-?ray|b[dr]rip|web-?dl|web-?rip|hdtv|hdrip|dvd(?:rip)?|[xh] ?26[45]|hevc|xvid)\b.*$/i;
-/** The last year after the title, so that "1917 2019" is the film 1917. Later numbers are titles. */
+/**
+ * The last year after the title, so that "1917 2019" is the film 1917. Later numbers are titles.
+ */
 const TITLE_AND_YEAR = /^(.+) [[(]?(19\d\d|20[0-3]\d)\b/;
 
 function replaceSeparators(stem: string): string {

@@ -10,7 +10,9 @@ export function validateTitle(text: string): string | null {
   return characterCount > MAX_TITLE_LENGTH ? `Use ${MAX_TITLE_LENGTH} characters or fewer.` : null;
 }
 
-/** Appends the first free suffix, from "(2)", if `files` has the same title, episode and language. */
+/**
+ * Appends the first free suffix, from "(2)", if `files` has the same title, episode and language.
+ */
 export function createUniqueTitle(metadata: TitleMetadata, files: TitleMetadata[]): string {
   const usedTitles = new Set(
     files

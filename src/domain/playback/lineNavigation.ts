@@ -1,7 +1,9 @@
 import type {Cue} from '../../types/cue';
 import {countStartedCues} from './cueTimeline';
 
-/** While playing, a line this recent counts as just restarted, so a second tap goes further back. */
+/**
+ * While playing, a line this recent counts as just restarted, so a second tap goes further back.
+ */
 const RESTART_WINDOW_MS = 700;
 
 /** Returns the current line, or the line before it if the current one has only just started. */

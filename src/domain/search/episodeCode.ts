@@ -12,7 +12,9 @@ export interface EpisodeReference {
   episode: number | null;
 }
 
-/** Reads "Dark S01E03", "dark 1x03" or "Dark season 1". A code with no title before it is a title. */
+/**
+ * Reads "Dark S01E03", "dark 1x03" or "Dark season 1". A code with no title before it is a title.
+ */
 export function parseEpisodeReference(text: string): EpisodeReference {
   for (const pattern of EPISODE_PATTERNS) {
     const match = pattern.exec(text);

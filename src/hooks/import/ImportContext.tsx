@@ -16,7 +16,9 @@ import {useSubscription} from '../useSubscription';
 
 const ImportContext = createContext<(() => void) | null>(null);
 
-/** The one import path, with its progress and its summary, for the picker and for incoming files. */
+/**
+ * The one import path, with its progress and its summary, for the picker and for incoming files.
+ */
 export function ImportProvider({children}: PropsWithChildren) {
   const {services, store, toasts} = useApp();
   const {openPlayer} = useAppNavigation();

@@ -9,7 +9,7 @@ import {commonStyles} from '../../styles/common';
 import {colors, radii, spacing} from '../../styles/theme';
 import {useSessionState} from './SessionContext';
 
-const SECONDARY_FONT_SCALE = 0.72;
+export const SECONDARY_FONT_SCALE = 0.72;
 /** Each step shrinks by at least this factor, so fitting ends after a few layouts. */
 const MAX_SHRINK_FACTOR = 0.95;
 const MIN_FONT_SCALE = 0.05;
@@ -19,7 +19,9 @@ interface FitProps {
   renderText: (fontScale: number) => ReactNode;
 }
 
-/** Reduces `fontScale` until the text is no taller than `maxHeight`. Text that fits renders once. */
+/**
+ * Reduces `fontScale` until the text is no taller than `maxHeight`. Text that fits renders once.
+ */
 function ShrinkToFit({maxHeight, renderText}: FitProps) {
   const [fontScale, setFontScale] = useState(1);
 

@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import type {Action} from '../../components/Button';
 import {Icon} from '../../components/Icon';
 import type {IconName} from '../../components/Icon';
@@ -7,6 +7,8 @@ import {ControlText} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {commonStyles} from '../../styles/common';
 import {colors, spacing} from '../../styles/theme';
+
+const MIN_WIDTH_WITH_ICON = 360;
 
 export interface Notice {
   icon: IconName;
@@ -18,11 +20,12 @@ export interface Notice {
 /** `isTall` allows a second line for the message. */
 export function NoticeBar({notice, isTall}: {notice: Notice; isTall?: boolean}) {
   const {icon, message, detail, action} = notice;
+  const hasRoomForIcon = useWindowDimensions().width >= MIN_WIDTH_WITH_ICON;
   return (
     <View role="status">
       <NoticeCard
         messageLineCount={isTall ? 2 : 1}
-        icon={<Icon name={icon} color="secondary" />}
+        icon={hasRoomForIcon && <Icon name={icon} color="secondary" />}
         message={message}
         detail={detail}
         actions={[action]}

@@ -68,7 +68,7 @@ function useFirstLineNotice(): Notice | null {
   return {
     icon: 'lines',
     message: `“${line}”`,
-    detail: 'Tap as you hear this first line',
+    detail: 'First line: tap as you hear it',
     action: {label: 'Start here', onPress: () => dispatch({type: 'syncToLine', cue})},
   };
 }

@@ -5,6 +5,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {SUBTITLE_LINE_HEIGHT} from '../../components/SubtitleText';
 import {getPlayerLayout} from '../../domain/playback/playerLayout';
 import {spacing} from '../../styles/theme';
+import {SECONDARY_FONT_SCALE} from './CueBlock';
 import {useSessionState} from './SessionContext';
 
 /** Subtitlers keep a cue to two lines of 42 characters, which is about 20 em. */
@@ -22,6 +23,7 @@ export function useSurfaceLayout(isFrozen: boolean) {
   const insets = useSafeAreaInsets();
   const overlayY = useSessionState(state => state.preferences.overlayY);
   const fontSizePt = useSessionState(state => state.preferences.fontSizePt);
+  const hasSecondary = useSessionState(state => state.preferences.secondaryFileId !== null);
   const [layoutFontSizePt, setLayoutFontSizePt] = useState(fontSizePt);
   if (!isFrozen && layoutFontSizePt !== fontSizePt) setLayoutFontSizePt(fontSizePt);
 
@@ -34,11 +36,13 @@ export function useSurfaceLayout(isFrozen: boolean) {
     end: size.height - insets.bottom - spacing.xs,
   };
   const width = horizontalBounds.end - horizontalBounds.start;
+  const secondaryFontSizePt = hasSecondary ? layoutFontSizePt * SECONDARY_FONT_SCALE : 0;
   const layout = getPlayerLayout({
     width,
     bounds: verticalBounds,
     textCenter: overlayY * size.height,
-    textHeight: estimateCueHeight(layoutFontSizePt, width),
+    textHeight:
+      estimateCueHeight(layoutFontSizePt, width) + estimateCueHeight(secondaryFontSizePt, width),
   });
 
   function handleLayout({nativeEvent}: LayoutChangeEvent): void {
