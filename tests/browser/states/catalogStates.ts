@@ -88,7 +88,7 @@ export const CATALOG_STATES: AppStates = {
   'detail-waiting': createDownloadState(app => app.setCatalog({delayMs: 9000}), 'Downloading…'),
   'detail-downloading': createDownloadState(
     app => app.setCatalog({delayMs: 4500}),
-    'Downloading 25%',
+    /Downloading \d+%/,
   ),
   'detail-downloaded': createDownloadState(app => app.setCatalog({}), 'Added to library'),
   'detail-quota': createDownloadState(

@@ -120,13 +120,10 @@ export const PLAYER_STATES: AppStates = {
     {files: [{name: 'Harbor.en.srt', content: DRIFTING_CUES}]},
     'Fix speed',
     async app => {
+      await app.freezeMonotonicClock();
       await app.press('Start here');
-      const startMs = await app.page.evaluate(() => performance.now());
+      await app.advanceClocks(180_000);
       await searchLines('Goodbye')(app);
-      await app.find('button', /^Goodbye, /).hover();
-      await app.advanceClocks(
-        180_000 - ((await app.page.evaluate(() => performance.now())) - startMs),
-      );
       await app.press(/Goodbye, /);
     },
   ),

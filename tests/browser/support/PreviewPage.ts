@@ -142,6 +142,14 @@ export class PreviewPage {
     await this.page.evaluate(() => window.previewServices?.screenReader.emit(true));
   }
 
+  /** From now on only `advanceClocks` moves playback, however slowly the test runs. */
+  async freezeMonotonicClock(): Promise<void> {
+    await this.page.evaluate(() => {
+      const nowMs = performance.now();
+      Object.assign(window.previewServices?.clock ?? {}, {getMonotonicMs: () => nowMs});
+    });
+  }
+
   /** Moves both of the app's clocks forward. */
   async advanceClocks(durationMs: number): Promise<void> {
     await this.page.evaluate(deltaMs => {
