@@ -3,7 +3,14 @@ import {existsSync} from 'node:fs';
 import {basename, dirname, extname} from 'node:path';
 import {MAX_FILE_SIZE_BYTES} from '../../src/types/limits';
 import {APPLICATION_ID} from '../../src/utils/appInfo';
-import {FONT_FILE_NAMES, listFiles, readText, readXml, selectElements} from './projectFiles';
+import {
+  FONT_FILE_NAMES,
+  listDependencyNames,
+  listFiles,
+  readText,
+  readXml,
+  selectElements,
+} from './projectFiles';
 import type {Checks} from './projectFiles';
 
 const MAIN_DIRECTORY = 'android/app/src/main';
@@ -37,7 +44,7 @@ export const ANDROID_CHECKS: Checks = {
   },
 
   'Android: the only permissions are internet and network state'() {
-    const libraryManifestPaths = Object.keys(JSON.parse(readText('package.json')).dependencies)
+    const libraryManifestPaths = listDependencyNames()
       .map(name => `node_modules/${name}/android/src/main/AndroidManifest.xml`)
       .filter(existsSync);
     const permissions = [MANIFEST_PATH, ...libraryManifestPaths].flatMap(path =>

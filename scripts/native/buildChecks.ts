@@ -3,7 +3,7 @@ import {execFileSync} from 'node:child_process';
 import {existsSync} from 'node:fs';
 import {relative} from 'node:path';
 import {getHermesToolPath} from '../hermesTools';
-import {listFiles, OUTPUT_DIRECTORY, readText} from './projectFiles';
+import {listDependencyNames, listFiles, OUTPUT_DIRECTORY, readText} from './projectFiles';
 import type {Checks} from './projectFiles';
 
 const PLATFORMS = ['android', 'ios'] as const;
@@ -32,8 +32,7 @@ function buildBundle(platform: string, entryFile: string): string[] {
 }
 
 function listNativePackages(): string[] {
-  const names = Object.keys(JSON.parse(readText('package.json')).dependencies);
-  return names.filter(name => existsSync(`node_modules/${name}/android`));
+  return listDependencyNames().filter(name => existsSync(`node_modules/${name}/android`));
 }
 
 export const BUILD_CHECKS: Checks = {

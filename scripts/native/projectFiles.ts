@@ -44,3 +44,7 @@ export function selectElements(element: XmlElement, ...path: string[]): XmlEleme
     [element],
   );
 }
+
+export function listDependencyNames(): string[] {
+  return Object.keys(JSON.parse(readText('package.json')).dependencies);
+}

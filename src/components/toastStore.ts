@@ -24,6 +24,8 @@ export interface ToastStore {
   state: StoreApi<ToastsState>;
   /** Returns the id to pass to `dismiss`. */
   show(toast: Toast): number;
+  /** Shows a progress toast until `task` settles, and passes its outcome through. */
+  showProgress<Result>(message: string, task: Promise<Result>): Promise<Result>;
   dismiss(id: number): void;
   dismissWhere(predicate: (toast: Toast) => boolean): void;
 }
@@ -56,9 +58,14 @@ export function createToastStore(announce: (message: string) => void): ToastStor
     return id;
   }
 
+  function showProgress<Result>(message: string, task: Promise<Result>): Promise<Result> {
+    const id = show({tone: 'progress', message});
+    return task.finally(() => dismiss(id));
+  }
+
   function dismissWhere(predicate: (toast: Toast) => boolean): void {
     for (const toast of state.getState().toasts.filter(predicate)) dismiss(toast.id);
   }
 
-  return {state, show, dismiss, dismissWhere};
+  return {state, show, showProgress, dismiss, dismissWhere};
 }

@@ -16,12 +16,12 @@ export function useDeleteFile(): (file: SubtitleFile) => void {
       message: 'Deleted',
       detail: formatFullTitle(file),
       durationMs: UNDO_WINDOW_MS,
-      actions: [{label: 'Undo', onPress: () => undo(file)}],
+      actions: [{label: 'Undo', onPress: () => restoreFile(file)}],
       onExpire: () => void ignoreRejection(completeDeletion(store, file.id)),
     });
   }
 
-  function undo(file: SubtitleFile): void {
+  function restoreFile(file: SubtitleFile): void {
     undoDeletion(store, file.id).catch(error => {
       showError(error);
       offerUndo(file);

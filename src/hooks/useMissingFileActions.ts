@@ -11,13 +11,11 @@ export function useMissingFileActions(file: SubtitleFile): ButtonProps[] {
   const showError = useShowError();
 
   function downloadAgain(remoteId: string): void {
-    const progressId = toasts.show({tone: 'progress', message: 'Downloading…'});
-    downloads
-      .start(remoteId, file)
+    toasts
+      .showProgress('Downloading…', downloads.start(remoteId, file))
       .then(
         restoredFile => restoredFile && toasts.show({tone: 'success', message: 'Downloaded again'}),
       )
-      .finally(() => toasts.dismiss(progressId))
       .catch(showError);
   }
 

@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import Animated, {FadeIn} from 'react-native-reanimated';
 import type {ControlsVariant} from '../../domain/playback/playerLayout';
 import {commonStyles} from '../../styles/common';
-import {sizes, spacing, TRANSITION_MS} from '../../styles/theme';
+import {spacing, TRANSITION_MS} from '../../styles/theme';
 import type {SubtitleFile} from '../../types/records';
 import {FontSizeControl} from './FontSizeControl';
 import {PrimaryOffsetControl} from './OffsetControl';
@@ -29,7 +29,7 @@ function ControlRows({variant, onGestureChange}: Pick<Props, 'variant' | 'onGest
     <Animated.View
       entering={FadeIn.duration(TRANSITION_MS)}
       pointerEvents="box-none"
-      style={[styles.rows, variant === 'stacked' && styles.stackedRows]}>
+      style={[styles.rows, variant === 'stacked' && [commonStyles.column, commonStyles.stack]]}>
       <View style={[styles.passThrough, commonStyles.row, styles.transportRow]}>
         {variant === 'wide' && offsetControl}
         <TransportButtons variant={variant} />
@@ -73,11 +73,5 @@ const styles = StyleSheet.create({
   topMargin: {paddingTop: spacing.sm},
   noticeSlot: {height: 88, justifyContent: 'center'},
   rows: {flex: 1, justifyContent: 'center'},
-  stackedRows: {
-    gap: spacing.md,
-    width: '100%',
-    maxWidth: sizes.maxContentWidth,
-    alignSelf: 'center',
-  },
   transportRow: {justifyContent: 'center', gap: spacing.lg},
 });

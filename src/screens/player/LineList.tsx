@@ -30,7 +30,6 @@ interface Props extends Pick<
 export function LineList({cues, onSelect, ...listProps}: Props) {
   return (
     <FlashList
-      testID="line-list"
       data={cues}
       keyExtractor={cue => String(cue.index)}
       renderItem={({item}) => <LineRow cue={item} onSelect={onSelect} />}

@@ -36,9 +36,9 @@ export function OptionsSheet({file, initialPage, hasAdjustments, onClose}: Props
   const [page, setPage] = useState(initialPage);
 
   function shareSyncedCopy(): void {
-    const progressId = toasts.show({tone: 'progress', message: 'Preparing the copy…'});
-    createSyncedCopy(store, file, session.state.getState().playback.transport)
-      .finally(() => toasts.dismiss(progressId))
+    const {transport} = session.state.getState().playback;
+    toasts
+      .showProgress('Preparing the copy…', createSyncedCopy(store, file, transport))
       .then(services.shareSheet.shareFile)
       .catch(showError);
   }

@@ -5,6 +5,7 @@ import {ControlText} from '../../components/Text';
 import {getEndMs} from '../../domain/playback/transport';
 import {commonStyles} from '../../styles/common';
 import {formatTime} from '../../utils/format';
+import {selectIsPlaying} from './playerSession';
 import {useSession, useSessionState} from './SessionContext';
 
 const ACCESSIBILITY_STEP_MS = 30_000;
@@ -16,7 +17,7 @@ export function Scrubber({onGestureChange}: {onGestureChange: (isActive: boolean
   // While the viewer holds the thumb, it follows the finger and not the clock.
   const [heldPositionMs, setHeldPositionMs] = useState<number | null>(null);
   const timeText = formatTime(heldPositionMs ?? positionMs);
-  const isPlaying = useSessionState(state => state.playback.transport.status === 'playing');
+  const isPlaying = useSessionState(selectIsPlaying);
 
   function startGesture(): void {
     setHeldPositionMs(positionMs);

@@ -11,7 +11,7 @@ import {markFileOpened} from '../../store/editFile';
 import {savePlaybackState} from '../../store/playbackStates';
 import {findFile, getPlaybackState} from '../../store/selectors';
 import {ignoreRejection} from '../../utils/ignoreRejection';
-import {createPlayerSession} from './playerSession';
+import {createPlayerSession, selectIsPlaying} from './playerSession';
 import type {PlayerSession} from './playerSession';
 import {SessionContext} from './SessionContext';
 import {useCueTimeline} from './useCueTimeline';
@@ -30,7 +30,7 @@ function useSecondaryTimeline(session: PlayerSession): void {
 function useKeepAwakeWhilePlaying(session: PlayerSession): void {
   const {keepAwake} = useApp().services;
   const isEnabled = useStoreData(data => data.settings.keepAwake);
-  const isPlaying = useStore(session.state, state => state.playback.transport.status === 'playing');
+  const isPlaying = useStore(session.state, selectIsPlaying);
   useEffect(() => {
     if (!isEnabled || !isPlaying) return undefined;
     keepAwake.activate();

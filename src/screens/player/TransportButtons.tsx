@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {IconButton} from '../../components/IconButton';
 import type {ControlsVariant} from '../../domain/playback/playerLayout';
 import {SKIP_STEP_MS} from '../../domain/playback/transport';
+import {selectIsPlaying} from './playerSession';
 import {useSession, useSessionState} from './SessionContext';
 
 const SIZES: Record<ControlsVariant, {playButton: number; rowWidth: number}> = {
@@ -12,7 +13,7 @@ const SIZES: Record<ControlsVariant, {playButton: number; rowWidth: number}> = {
 
 export function TransportButtons({variant}: {variant: ControlsVariant}) {
   const {dispatch} = useSession();
-  const isPlaying = useSessionState(state => state.playback.transport.status === 'playing');
+  const isPlaying = useSessionState(selectIsPlaying);
   const {playButton, rowWidth} = SIZES[variant];
   return (
     <View style={[styles.row, {width: rowWidth}]}>

@@ -34,6 +34,14 @@ export interface SessionState extends Frame {
   cues: Cue[];
 }
 
+export function selectIsPlaying({playback}: SessionState): boolean {
+  return playback.transport.status === 'playing';
+}
+
+export function selectIsEnded({playback}: SessionState): boolean {
+  return playback.transport.status === 'ended';
+}
+
 export interface PlayerSession {
   state: StoreApi<SessionState>;
   dispatch(command: Command): void;
@@ -82,7 +90,7 @@ export function createPlayerSession({savedState, timeline, clock, onSave}: Optio
   function update(changes?: Partial<SessionState>): void {
     clearTimeout(frameTimer);
     const nowMs = clock.getMonotonicMs();
-    const wasPlaying = state.getState().playback.transport.status === 'playing';
+    const wasPlaying = selectIsPlaying(state.getState());
     const {playback, preferences} = {...state.getState(), ...changes};
     const transport = endIfFinished(playback.transport, nowMs);
     const tracks = {...timelines, secondaryOffsetMs: preferences.secondaryOffsetMs};

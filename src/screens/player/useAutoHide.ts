@@ -1,14 +1,10 @@
 import {useEffect, useState} from 'react';
 import {useApp} from '../../hooks/AppContext';
 import {useSubscription} from '../../hooks/useSubscription';
-import type {SessionState} from './playerSession';
+import {selectIsEnded} from './playerSession';
 import {useSession} from './SessionContext';
 
 const AUTO_HIDE_DELAY_MS = 3000;
-
-function isEnded({playback}: SessionState): boolean {
-  return playback.transport.status === 'ended';
-}
 
 /** Hides the controls after a time without a command or a change of preference. */
 export function useAutoHide(isSuspended: boolean): {isVisible: boolean; toggle: () => void} {
@@ -21,7 +17,7 @@ export function useAutoHide(isSuspended: boolean): {isVisible: boolean; toggle: 
     state => state === 'active' && setIsVisible(true),
   );
   useSubscription(session.state, (state, previous) => {
-    if (isEnded(state) && !isEnded(previous)) setIsVisible(true);
+    if (selectIsEnded(state) && !selectIsEnded(previous)) setIsVisible(true);
   });
 
   useEffect(() => {

@@ -7,6 +7,7 @@ import {useStoreData} from '../../hooks/useStoreData';
 import {savePlaybackState} from '../../store/playbackStates';
 import type {SubtitleFile} from '../../types/records';
 import type {Notice} from './PlayerNotice';
+import {selectIsEnded} from './playerSession';
 import {useSession, useSessionState} from './SessionContext';
 
 export function useNextEpisodeNotice(file: SubtitleFile): Notice | null {
@@ -14,7 +15,7 @@ export function useNextEpisodeNotice(file: SubtitleFile): Notice | null {
   const session = useSession();
   const {openPlayer, startSearch} = useAppNavigation();
   const showError = useShowError();
-  const isEnded = useSessionState(state => state.playback.transport.status === 'ended');
+  const isEnded = useSessionState(selectIsEnded);
   const nextFile = useStoreData(data => (isEnded ? findNextEpisode(file, data.files) : null));
   const defaultLanguage = useStoreData(data => data.settings.defaultLanguage);
 
