@@ -1,18 +1,16 @@
 import {StyleSheet, Text} from 'react-native';
 import type {TextProps} from 'react-native';
+import {MAX_DISPLAYED_CUE_LENGTH} from '../domain/srt/excerpt';
 import {joinSpans, parseMarkup} from '../domain/srt/markup';
 import {getDirectionMarks} from '../domain/srt/textDirection';
 import {truncateText} from '../utils/truncateText';
-
-/** No screen can show more, and laying out a cue of megabytes would block the UI thread. */
-const MAX_DISPLAYED_LENGTH = 2000;
 
 /**
  * Renders each line of `cueText` as its own paragraph, with its own direction. Uses the system
  * font, which covers every script in bold and italic.
  */
 export function CueLines({cueText, ...textProps}: TextProps & {cueText: string}) {
-  const lines = parseMarkup(truncateText(cueText, MAX_DISPLAYED_LENGTH));
+  const lines = parseMarkup(truncateText(cueText, MAX_DISPLAYED_CUE_LENGTH));
   const directionMarks = getDirectionMarks(lines.map(joinSpans));
   return lines.map((spans, lineIndex) => (
     <Text key={lineIndex} {...textProps}>

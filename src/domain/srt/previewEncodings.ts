@@ -1,11 +1,10 @@
 import {decodeText} from './decodeText';
 import {ENCODINGS} from './encodings';
 import type {Encoding} from './encodings';
-import {stripMarkup} from './markup';
+import {createExcerpt} from './excerpt';
 import {parseSrt} from './parseSrt';
 
 const SAMPLE_SIZE_BYTES = 8192;
-const MAX_SAMPLE_LINE_LENGTH = 120;
 const NON_ASCII = /[\u0080-\uffff]/g;
 
 export interface EncodingPreview extends Encoding {
@@ -39,7 +38,6 @@ export function previewEncodings(bytes: Uint8Array, currentEncodingId: string): 
   return [...new Set([...currentEncodings, ...ENCODINGS])].flatMap(encoding => {
     const cue = parseSample(encoding.id).find(({startMs}) => startMs === sampleCue?.startMs);
     if (!cue) return [];
-    const sampleLine = stripMarkup(cue.text).replaceAll('\n', ' ').slice(0, MAX_SAMPLE_LINE_LENGTH);
-    return [{...encoding, sampleLine}];
+    return [{...encoding, sampleLine: createExcerpt(cue.text)}];
   });
 }

@@ -71,7 +71,7 @@ export function Controls({file, variant, isVisible, notice, onGestureChange, onO
 const styles = StyleSheet.create({
   passThrough: {pointerEvents: 'box-none'},
   topMargin: {paddingTop: spacing.sm},
-  noticeSlot: {height: 88, justifyContent: 'center'},
+  noticeSlot: {minHeight: 88, justifyContent: 'center'},
   rows: {flex: 1, justifyContent: 'center'},
   transportRow: {justifyContent: 'center', gap: spacing.lg},
 });

@@ -1,12 +1,11 @@
 import {useEffect} from 'react';
 import {getTimeAwayMs} from '../../domain/playback/playback';
 import type {Offer} from '../../domain/playback/playback';
-import {stripMarkup} from '../../domain/srt/markup';
+import {createExcerpt} from '../../domain/srt/excerpt';
 import {useApp} from '../../hooks/AppContext';
 import {useWallClock} from '../../hooks/useWallClock';
 import type {SubtitleFile} from '../../types/records';
 import {formatElapsedTime} from '../../utils/format';
-import {truncateText} from '../../utils/truncateText';
 import type {Notice} from './PlayerNotice';
 import {useSession, useSessionState} from './SessionContext';
 import {useNextEpisodeNotice} from './useNextEpisodeNotice';
@@ -16,7 +15,6 @@ const OFFER_DURATIONS_MS: Record<Offer['kind'], number | null> = {
   undoSync: 5000,
   rate: 20_000,
 };
-const MAX_FIRST_LINE_LENGTH = 120;
 const CATCH_UP_REFRESH_MS = 250;
 
 function createOfferNotice(offer: Offer, nowWallMs: number, onPress: () => void): Notice {
@@ -61,13 +59,9 @@ function useFirstLineNotice(): Notice | null {
     state.playback.transport.status === 'idle' ? state.cues[0] : undefined,
   );
   if (!cue) return null;
-  const line = stripMarkup(truncateText(cue.text, MAX_FIRST_LINE_LENGTH).trim()).replaceAll(
-    '\n',
-    ' ',
-  );
   return {
     icon: 'lines',
-    message: `“${line}”`,
+    message: `“${createExcerpt(cue.text)}”`,
     detail: 'First line: tap as you hear it',
     action: {label: 'Start here', onPress: () => dispatch({type: 'syncToLine', cue})},
   };
