@@ -34,12 +34,15 @@ test('Lines stops following when the viewer scrolls, and resumes on request', as
   page,
 }) => {
   await app.press('Lines');
+  await app.find('button', /^Current line/).waitFor();
+  // Hovering over a sheet that is still moving makes Playwright scroll the list by itself.
+  await app.waitForStableLayout();
   await app.find('button', /^Current line/).hover();
   await expect(async () => {
     await page.mouse.wheel(0, 1500);
     await expect(app.find('button', 'Back to current line')).toBeVisible({timeout: 300});
+    await expect(app.find('button', /^Current line/)).not.toBeInViewport({timeout: 300});
   }).toPass();
-  await expect(app.find('button', /^Current line/)).not.toBeInViewport();
 
   await app.press('Back to current line');
 
